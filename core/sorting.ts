@@ -1,0 +1,13 @@
+type KeyOf<T> = (item: T) => string | number;
+
+/** A sorted copy. ISO times and days sort as text, so nothing is parsed. */
+export function ascending<T>(items: readonly T[], keyOf: KeyOf<T>): T[] {
+  return items
+    .map((item) => ({ item, key: keyOf(item) }))
+    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
+    .map(({ item }) => item);
+}
+
+export function descending<T>(items: readonly T[], keyOf: KeyOf<T>): T[] {
+  return ascending(items, keyOf).reverse();
+}

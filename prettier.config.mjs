@@ -1,0 +1,7 @@
+export default {
+  printWidth: 100,
+  singleQuote: true,
+  bracketSameLine: true,
+  plugins: ['prettier-plugin-tailwindcss'],
+  tailwindConfig: './mobile/tailwind.config.ts',
+};
