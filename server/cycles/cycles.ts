@@ -1,0 +1,27 @@
+import { cycleState } from '@fivefold/core/cycles';
+import { Refusal } from '@fivefold/core/refusals';
+import type { Cycle } from '@fivefold/core/shapes/questionnaire';
+import type { Queries } from '../database/connection';
+
+export async function listCycles(db: Queries, schoolId: string, now: Date): Promise<Cycle[]> {
+  const cycles = await db
+    .selectFrom('cycles')
+    .selectAll()
+    .where('schoolId', '=', schoolId)
+    .orderBy('opensAt')
+    .execute();
+  return cycles.map((cycle) => ({ ...cycle, state: cycleState(cycle, now.getTime()) }));
+}
+
+/** Another school's cycle is refused exactly like one that does not exist. */
+export async function schoolsCycle(
+  db: Queries,
+  schoolId: string,
+  cycleId: string,
+  now: Date,
+): Promise<Cycle> {
+  const cycles = await listCycles(db, schoolId, now);
+  const cycle = cycles.find(({ id }) => id === cycleId.toLowerCase());
+  if (!cycle) throw new Refusal('not_found', 'That cycle could not be found');
+  return cycle;
+}

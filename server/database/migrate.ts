@@ -1,0 +1,25 @@
+import { Migrator, sql, type Migration } from 'kysely';
+import type { Database } from './connection';
+import questionnaire from './migrations/001-questionnaire';
+
+function step(statements: string): Migration {
+  return {
+    up: async (db) => {
+      await sql.raw(statements).execute(db);
+    },
+  };
+}
+
+// A released migration never changes: add another.
+const MIGRATIONS: Record<string, Migration> = {
+  '001-questionnaire': step(questionnaire),
+};
+
+/** Safe when several copies start at once: the migrator holds a lock. */
+export async function migrate({ db }: Database): Promise<void> {
+  const { error } = await new Migrator({
+    db: db.withoutPlugins(),
+    provider: { getMigrations: () => Promise.resolve(MIGRATIONS) },
+  }).migrateToLatest();
+  if (error) throw error;
+}

@@ -1,0 +1,70 @@
+import type { ColumnType, Generated, JSONColumnType } from 'kysely';
+import type { ScalePoint } from '@fivefold/core/limits';
+import type { AuthMethod } from '@fivefold/core/shapes/account';
+import type { Report } from '@fivefold/core/shapes/questionnaire';
+
+type Time = ColumnType<string, Date | string, Date | string>;
+
+/** The columns behind `latestWins`. */
+interface Stamped {
+  updatedAt: Time;
+  futureStamp: Time | null;
+}
+
+export interface Tables {
+  schools: {
+    id: Generated<string>;
+    slug: string;
+    name: string;
+    timeZone: string;
+    licenceActive: Generated<boolean>;
+  };
+  accounts: {
+    id: Generated<string>;
+    emailHash: string | null;
+    passwordHash: string | null;
+    deleted: Generated<boolean>;
+  };
+  students: {
+    id: Generated<string>;
+    accountId: string;
+    schoolId: string;
+    email: string;
+    displayName: string;
+    yearGroup: string | null;
+    rostered: Generated<boolean>;
+    notificationsEnabled: Generated<boolean>;
+    deletionRequestedAt: Time | null;
+    createdAt: Generated<string>;
+  };
+  sessions: {
+    tokenHash: string;
+    accountId: string | null;
+    authMethod: AuthMethod;
+    expiresAt: Time;
+  };
+  cycles: {
+    id: Generated<string>;
+    schoolId: string;
+    number: number;
+    opensAt: Time;
+    closesAt: Time;
+  };
+  responses: {
+    id: Generated<string>;
+    studentId: string;
+    cycleId: string;
+    submittedAt: Time | null;
+  };
+  answers: Stamped & { responseId: string; itemId: string; value: ScalePoint };
+  reports: {
+    id: Generated<string>;
+    studentId: string;
+    cycleId: string;
+    scores: JSONColumnType<Report['scores']>;
+    coachingText: JSONColumnType<Report['coachingText']>;
+    questions: JSONColumnType<Report['questions']>;
+    suggestions: JSONColumnType<Report['suggestions']>;
+    createdAt: Time;
+  };
+}

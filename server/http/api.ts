@@ -1,0 +1,38 @@
+import compress from '@fastify/compress';
+import etag from '@fastify/etag';
+import { Refusal } from '@fivefold/core/refusals';
+import { guardRoutes } from '../auth/guard';
+import { authRoutes } from '../auth/routes';
+import { cycleRoutes } from '../cycles/routes';
+import type { Routes } from '../parts';
+import { questionnaireRoutes } from '../questionnaire/routes';
+import { reportRoutes } from '../reports/routes';
+import { studentRoutes } from '../students/routes';
+import { healthRoutes } from './health';
+
+const FEATURES: Routes[] = [
+  healthRoutes,
+  authRoutes,
+  studentRoutes,
+  cycleRoutes,
+  questionnaireRoutes,
+  reportRoutes,
+];
+
+// School computers are shared, so no answer may rest in a browser's cache.
+const PRIVATE_DATA = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
+
+export const apiRoutes: Routes = async (api, parts) => {
+  api.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(PRIVATE_DATA);
+    done();
+  });
+  guardRoutes(api, parts);
+  await api.register(etag, { weak: true });
+  await api.register(compress, { threshold: 4096, globalDecompression: false });
+
+  for (const routes of FEATURES) await api.register(routes, parts);
+  api.all('/*', { config: { openTo: 'anyone' } }, () => {
+    throw new Refusal('not_found');
+  });
+};

@@ -1,0 +1,61 @@
+import { Refusal } from '@fivefold/core/refusals';
+import type { DraftSave } from '@fivefold/core/shapes/questionnaire';
+import type { Student } from '../auth/sessions';
+import { schoolsCycle } from '../cycles/cycles';
+import type { Database } from '../database/connection';
+import { onConflictLatestWins, stampValues } from '../database/latestWins';
+import { requireKnownItems } from './answerChecks';
+import { findResponse, SELECT_RESPONSE_JSON } from './responses';
+
+// The busiest call in Fivefold, so it is a single prepared statement. Touching the response's row
+// makes it wait for a submit in flight, and then find the response locked.
+export const SAVE_DRAFT = `
+  with in_time as (
+    select edit.*
+    from cycles, unnest($5::text[], $6::smallint[], $7::timestamptz[]) edit (item_id, value, stamp)
+    where id = $3 and school_id = $2 and opens_at <= $4 and least(stamp, $4) < closes_at
+  ), response as (
+    insert into responses (student_id, cycle_id) select $1, $3 where exists (select from in_time)
+    on conflict (student_id, cycle_id) do update set submitted_at = null
+      where responses.submitted_at is null
+    returning *
+  ), saved as (
+    insert into answers as stored (response_id, item_id, value, updated_at, future_stamp)
+    select response.id, item_id, value, ${stampValues('stamp', '$4')} from response, in_time
+    ${onConflictLatestWins(['response_id', 'item_id'], ['value'])}
+    returning *
+  ), given as (
+    select * from saved
+    union all
+    select * from answers
+    where response_id = (select id from response) and item_id not in (select item_id from saved)
+  )
+  ${SELECT_RESPONSE_JSON}`;
+
+/** Merges answers into the student's draft, and gives the QuestionnaireResponse as JSON. */
+export async function saveDraft(
+  { db, pool }: Database,
+  student: Student,
+  { cycleId, answers, answeredAt }: DraftSave,
+  now: Date,
+): Promise<string> {
+  requireKnownItems(answers);
+  const itemIds = Object.keys(answers);
+  const stamps = itemIds.map((id) => {
+    if (!answeredAt[id]) throw new Refusal('invalid', `answeredAt has no time for "${id}"`);
+    return answeredAt[id];
+  });
+
+  const { rows } = await pool.query<{ json: string }>({
+    name: 'save-draft',
+    text: SAVE_DRAFT,
+    values: [student.id, student.schoolId, cycleId, now, itemIds, Object.values(answers), stamps],
+  });
+  if (rows[0]) return rows[0].json;
+
+  // Nothing was saved: the cycle is not theirs, the response is locked, or no answer was in time.
+  await schoolsCycle(db, student.schoolId, cycleId, now);
+  const response = await findResponse(db, student.id, cycleId);
+  if (response?.state === 'submitted') return JSON.stringify(response);
+  throw new Refusal('cycle_closed');
+}
