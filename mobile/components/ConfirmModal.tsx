@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Look } from '../config/looks';
+import AppModal from './AppModal';
+import AppText from './AppText';
+import Button from './Button';
+
+interface ConfirmModalProps {
+  look: Look;
+  title: string;
+  detail: string;
+  confirmLabel: string;
+  cancelLabel: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+export default function ConfirmModal({
+  look,
+  title,
+  detail,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  onCancel,
+}: ConfirmModalProps): ReactElement {
+  return (
+    <AppModal title={title} look={look} onDismiss={onCancel}>
+      <AppText muted>{detail}</AppText>
+      {/* The way out comes first, so that it is what a stray Enter presses. */}
+      <View className="gap-3">
+        <Button label={cancelLabel} kind="quiet" onPress={onCancel} />
+        <Button label={confirmLabel} hue={look.hue} onPress={onConfirm} />
+      </View>
+    </AppModal>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Look } from '../config/looks';
+import { useLayout, useTheme } from '../hooks/display';
+import AppText from './AppText';
+import GradientPanel from './GradientPanel';
+import IconSquare from './IconSquare';
+
+export interface HeroCardProps extends Look {
+  eyebrow: string;
+  title: string;
+  subtitle?: string;
+  detail?: string;
+  trailing?: ReactNode;
+  /** Fills the height of a row that it shares with another card. */
+  fill?: boolean;
+  children?: ReactNode;
+}
+
+export default function HeroCard({
+  hue,
+  icon,
+  eyebrow,
+  title,
+  subtitle,
+  detail,
+  trailing,
+  fill,
+  children,
+}: HeroCardProps): ReactElement {
+  const { onGradient } = useTheme()[hue];
+  const { cramped } = useLayout();
+  return (
+    <GradientPanel hue={hue} icon={icon} className={fill ? 'grow justify-between' : ''}>
+      <View className={cramped ? 'gap-1' : 'flex-row items-center gap-3'}>
+        {!cramped && <IconSquare hue={hue} icon={icon} glass />}
+        <View className={cramped ? '' : 'flex-1'}>
+          <AppText variant="eyebrow" color={onGradient}>
+            {eyebrow}
+          </AppText>
+          <AppText variant="heading" level={2} color={onGradient}>
+            {title}
+          </AppText>
+          {subtitle && (
+            <AppText variant="caption" color={onGradient}>
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {trailing}
+      </View>
+      {detail && <AppText color={onGradient}>{detail}</AppText>}
+      {children}
+    </GradientPanel>
+  );
+}

@@ -1,0 +1,18 @@
+import { Children, isValidElement, type PropsWithChildren, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Card from './Card';
+
+/** A few rows in one card, with a line between them. */
+export default function RowCard({ children }: PropsWithChildren): ReactElement {
+  return (
+    <Card className="px-3.5">
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((row, index) => (
+          <View key={row.key} className={index > 0 ? 'border-t border-line' : ''}>
+            {row}
+          </View>
+        ))}
+    </Card>
+  );
+}

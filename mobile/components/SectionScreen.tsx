@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useLayout } from '../hooks/display';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { useDockClearance } from '../navigation/dockLayout';
+import type { TableName } from '../services/sync/tables';
+import ScreenFrame from './ScreenFrame';
+import SectionHeader, { type SectionHeaderProps } from './SectionHeader';
+import WhenLoaded from './WhenLoaded';
+
+interface SectionScreenProps extends SectionHeaderProps {
+  /** The tables without which there is nothing to draw. */
+  needs?: TableName[];
+  children: ReactNode;
+}
+
+export const sectionColumn = (wide: boolean): string =>
+  `w-full self-center ${wide ? 'max-w-[1180px] px-8 pt-8' : 'max-w-[680px] px-6 pt-5'}`;
+
+/** One of the app's sections, such as the Hub or the Report. */
+export default function SectionScreen({
+  needs = [],
+  children,
+  ...header
+}: SectionScreenProps): ReactElement {
+  const { wide } = useLayout();
+  return (
+    <ScreenFrame>
+      <ScrollView refreshControl={usePullToRefresh()} keyboardShouldPersistTaps="handled">
+        <View
+          className={`${sectionColumn(wide)} gap-4`}
+          style={{ paddingBottom: useDockClearance() }}>
+          <SectionHeader {...header} />
+          <WhenLoaded tables={needs}>{children}</WhenLoaded>
+        </View>
+      </ScrollView>
+    </ScreenFrame>
+  );
+}

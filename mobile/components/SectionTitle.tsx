@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import AppText from './AppText';
+import Pill from './Pill';
+import Tappable from './Tappable';
+
+interface SectionTitleProps {
+  title: string;
+  pill?: string;
+  /** Makes the pill a way to somewhere else. */
+  onPress?: () => void;
+}
+
+export default function SectionTitle({ title, pill, onPress }: SectionTitleProps): ReactElement {
+  return (
+    <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
+      <AppText variant="heading" level={2} className="max-w-full">
+        {title}
+      </AppText>
+      {pill && onPress ? (
+        <Tappable
+          aria-label={`Open ${pill}`}
+          onPress={onPress}
+          className="min-h-11 justify-center rounded-2xl">
+          <Pill label={pill} />
+        </Tappable>
+      ) : (
+        pill && <Pill label={pill} />
+      )}
+    </View>
+  );
+}

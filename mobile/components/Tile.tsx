@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Look } from '../config/looks';
+import { INK } from '../config/theme';
+import { useTheme } from '../hooks/display';
+import AppText from './AppText';
+import GradientPanel from './GradientPanel';
+import IconSquare from './IconSquare';
+import Tappable from './Tappable';
+
+interface TileProps extends Look {
+  title: string;
+  summary: string;
+  flag?: string;
+  onPress: () => void;
+}
+
+export default function Tile({
+  hue,
+  icon,
+  title,
+  summary,
+  flag,
+  onPress,
+}: TileProps): ReactElement {
+  const { onGradient } = useTheme()[hue];
+  return (
+    <Tappable onPress={onPress} className="grow rounded-card">
+      <GradientPanel hue={hue} icon={icon} className="min-h-38 grow justify-between">
+        <View className="flex-row flex-wrap items-center justify-between">
+          <IconSquare hue={hue} icon={icon} glass />
+          {flag && (
+            <View className="rounded-full bg-white px-2.5 py-1">
+              <AppText variant="tag" color={INK}>
+                {flag}
+              </AppText>
+            </View>
+          )}
+        </View>
+        <View className="-mr-3">
+          <AppText variant="heading" color={onGradient}>
+            {title}
+          </AppText>
+          <AppText variant="caption" color={onGradient}>
+            {summary}
+          </AppText>
+        </View>
+      </GradientPanel>
+    </Tappable>
+  );
+}

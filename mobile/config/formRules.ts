@@ -1,0 +1,21 @@
+import { string, type StringSchema } from 'yup';
+import { EMAIL_PATTERN } from '@fivefold/core/email';
+import { MAX_LENGTH } from '@fivefold/core/limits';
+
+const tooLong = (limit: number): string => `Use ${limit} characters or fewer`;
+
+export function filledText(limit: number, whenEmpty: string): StringSchema<string> {
+  return string().trim().required(whenEmpty).max(limit, tooLong(limit));
+}
+
+export const emailRule = filledText(MAX_LENGTH.email, 'Type your school email').matches(
+  EMAIL_PATTERN,
+  {
+    message: 'That doesn’t look like an email address',
+    excludeEmptyString: true,
+  },
+);
+
+export const passwordRule = string()
+  .required('Type your password')
+  .max(MAX_LENGTH.password, tooLong(MAX_LENGTH.password));

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { useAppFonts } from '../hooks/useAppFonts';
+import SplashScreen from '../screens/auth/SplashScreen';
+import { useApp } from '../stores/context';
+import SignedOutNavigator from './SignedOutNavigator';
+import { useSignedInScreens } from './useSignedInScreens';
+
+export default function AppNavigator(): ReactElement {
+  const stage = useStore(useApp().session.store);
+  const fontsReady = useAppFonts();
+  // On a first visit they wait their turn, and arrive while the student is typing.
+  const screens = useSignedInScreens(fontsReady || stage.name === 'admitted');
+
+  if (!fontsReady || stage.name === 'restoring') return <SplashScreen />;
+  if (stage.name === 'signedOut') return <SignedOutNavigator />;
+  return screens ? <screens.default stage={stage} /> : <SplashScreen />;
+}

@@ -1,0 +1,53 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import AppText from '../components/AppText';
+import Icon from '../components/Icon';
+import { SECTION_LOOKS } from '../config/looks';
+import { FLOATING_SHADOW } from '../config/theme';
+import { useLayout, useTheme } from '../hooks/display';
+import { DOCKED } from './dockLayout';
+import SectionLink from './SectionLink';
+
+interface DockProps {
+  current: string;
+}
+
+export default memo(function Dock({ current }: DockProps): ReactElement {
+  const { amber, muted } = useTheme();
+  const { cramped } = useLayout();
+  const bottom = Math.max(useSafeAreaInsets().bottom, 14);
+  return (
+    <View
+      role="navigation"
+      aria-label="Main"
+      className="absolute w-[90%] max-w-[440px] flex-row self-center rounded-sheet border border-line bg-card px-2"
+      style={{ bottom, boxShadow: FLOATING_SHADOW }}>
+      {DOCKED.map(({ section, restingIcon }) => {
+        const here = section === current;
+        return (
+          <SectionLink
+            key={section}
+            section={section}
+            here={here}
+            className="min-h-17 grow items-center justify-center gap-0.5 rounded-sheet">
+            <View
+              className="h-8 w-13 items-center justify-center rounded-2xl"
+              style={{ backgroundColor: here ? amber.tint : 'transparent' }}>
+              <Icon
+                name={here ? SECTION_LOOKS[section].icon : restingIcon}
+                color={here ? amber.text : muted}
+                size={24}
+              />
+            </View>
+            {!cramped && (
+              <AppText variant="tag" muted={!here}>
+                {section}
+              </AppText>
+            )}
+          </SectionLink>
+        );
+      })}
+    </View>
+  );
+});

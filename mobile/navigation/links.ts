@@ -1,0 +1,43 @@
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+import type { SectionName } from '../config/looks';
+import { keepWantedPath, takeWantedPath } from '../services/wantedPath';
+import type { SignedOutParams, StudentParams } from './routes';
+
+export const sectionPath = (section: SectionName): string =>
+  section === 'Hub' ? '' : section.toLowerCase();
+
+const SIGN_IN_PATH = /^\/?sign-in/;
+
+export const signedOutLinks = (): LinkingOptions<SignedOutParams> => ({
+  prefixes: [createURL('/')],
+  config: {
+    initialRouteName: 'SignIn',
+    screens: { SignIn: 'sign-in' },
+  },
+  getStateFromPath(path, config) {
+    const state = getStateFromPath(path, config);
+    if (!state) keepWantedPath(path);
+    return state;
+  },
+});
+
+export const studentLinks = (): LinkingOptions<StudentParams> => ({
+  prefixes: [createURL('/')],
+  config: {
+    initialRouteName: 'Sections',
+    screens: {
+      Sections: {
+        screens: {
+          Hub: sectionPath('Hub'),
+          Report: { path: sectionPath('Report'), parse: { cycle: Number } },
+          Menu: sectionPath('Menu'),
+        },
+      },
+      Questionnaire: 'questionnaire',
+    },
+  },
+  // A link that had to wait for sign-in opens once the student is in.
+  getStateFromPath: (path, config) =>
+    getStateFromPath(SIGN_IN_PATH.test(path) ? takeWantedPath() : path, config),
+});

@@ -1,0 +1,76 @@
+<!doctype html>
+<html lang="en-GB">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#FFFFFF" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#1C1C14" media="(prefers-color-scheme: dark)" />
+    <title>Fivefold</title>
+    <link rel="icon" href="/mark.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
+    <link rel="manifest" href="/manifest.json" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: var(--page);
+        -webkit-font-smoothing: antialiased;
+      }
+      #root {
+        display: flex;
+      }
+      #root > svg {
+        margin: auto;
+      }
+      :focus-visible {
+        outline: 3px solid var(--ink);
+        outline-offset: 2px;
+      }
+      /* A field shows focus on its own frame. Headings and dialogs take it only to be read out. */
+      :is(input, textarea, h1, h2, [tabindex='-1']:not([role='radio'])):focus-visible {
+        outline: none;
+      }
+      * {
+        scrollbar-width: thin;
+      }
+      @media (prefers-reduced-motion: reduce) {
+        * {
+          transition-duration: 0s !important;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Fivefold needs JavaScript. Turn it on, then load this page again.</noscript>
+    <div id="root">
+      <svg
+        role="img"
+        aria-label="Fivefold is loading"
+        width="96"
+        height="96"
+        viewBox="-50 -50 100 100"
+        stroke-width="7"
+        stroke-linejoin="round">
+        <defs>
+          <path
+            id="petal"
+            d="M0-44L11.5-24L0-9L-11.5-24Z"
+            fill="currentColor"
+            stroke="currentColor" />
+        </defs>
+        <use href="#petal" color="#8B5CF6" />
+        <use href="#petal" color="#F97316" transform="rotate(72)" />
+        <use href="#petal" color="#3B82F6" transform="rotate(144)" />
+        <use href="#petal" color="#10B981" transform="rotate(216)" />
+        <use href="#petal" color="#EC4899" transform="rotate(288)" />
+      </svg>
+    </div>
+  </body>
+</html>

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import AppText from '../../components/AppText';
+import Mark from '../../components/Mark';
+import Notice from '../../components/Notice';
+import Pill from '../../components/Pill';
+import { FLOATING_SHADOW } from '../../config/theme';
+import { useApp } from '../../stores/context';
+import PasswordForm from './PasswordForm';
+import WelcomeFrame from './WelcomeFrame';
+
+export default function SignInScreen(): ReactElement {
+  const ended = useStore(
+    useApp().session.store,
+    (stage) => stage.name === 'signedOut' && stage.ended,
+  );
+
+  return (
+    <WelcomeFrame>
+      <View className="items-center gap-2.5">
+        <View
+          className="size-23 items-center justify-center rounded-full bg-card"
+          style={{ boxShadow: FLOATING_SHADOW }}>
+          <Mark size={64} />
+        </View>
+        <AppText variant="title" level={1} className="text-center">
+          Welcome to Fivefold
+        </AppText>
+        <Pill label="Your school’s study coach" />
+      </View>
+      {ended && (
+        <Notice
+          hue="blue"
+          icon="lock-outline"
+          title="Please sign in again"
+          detail="Any work you hadn’t sent is safe, and will go once you do."
+        />
+      )}
+      <PasswordForm />
+    </WelcomeFrame>
+  );
+}

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Mark from '../../components/Mark';
+
+/** Matches the native splash and the web page's first paint, so that the three read as one. */
+export default function SplashScreen(): ReactElement {
+  return (
+    <View
+      role="progressbar"
+      aria-label="Fivefold is loading"
+      className="flex-1 items-center justify-center bg-page">
+      <Mark size={96} />
+    </View>
+  );
+}

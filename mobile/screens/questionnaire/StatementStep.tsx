@@ -1,0 +1,111 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import { View, type ScrollView } from 'react-native';
+import { shortDate } from '@fivefold/core/dateWords';
+import { SCALE, type ScalePoint } from '@fivefold/core/limits';
+import type { QuestionItem } from '@fivefold/core/shapes/questionnaire';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Pill from '../../components/Pill';
+import PlayerHeader from '../../components/PlayerHeader';
+import SaveStatus from '../../components/SaveStatus';
+import Screen from '../../components/Screen';
+import TextLink from '../../components/TextLink';
+import { useLayout } from '../../hooks/display';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useKeys } from '../../hooks/useKeys';
+import { useStudent } from '../../stores/context';
+import { giveAnswer, type Sitting } from '../../stores/questionnaire';
+import AgreementScale from './AgreementScale';
+
+interface StatementStepProps {
+  sitting: Sitting;
+  item: QuestionItem;
+  nextLabel: string;
+  onAnswer: () => void;
+  onBack: () => void;
+  onNext: () => void;
+  onClose: () => void;
+}
+
+export default function StatementStep({
+  sitting,
+  item,
+  nextLabel,
+  onAnswer,
+  onBack,
+  onNext,
+  onClose,
+}: StatementStepProps): ReactElement {
+  const student = useStudent();
+  const { wide, cramped } = useLayout();
+  const { cycle, items, answers, answered } = sitting;
+  const answer = answers[item.id];
+
+  const scroll = useRef<ScrollView>(null);
+  useEffect(() => scroll.current?.scrollTo({ y: 0, animated: false }), [item]);
+  useAnnouncement(item.text);
+
+  function choose(value: ScalePoint): void {
+    onAnswer();
+    void giveAnswer(student, cycle.id, item.id, value);
+  }
+
+  useKeys((event) => {
+    const point = SCALE.find((candidate) => String(candidate) === event.key);
+    if (point) choose(point);
+    if (event.key === 'Enter' && answer && !(event.target as Element).closest('button, a')) {
+      // Otherwise the option that has the focus would take this Enter as its own.
+      event.stopPropagation();
+      onNext();
+    }
+  });
+
+  const footer = (
+    <>
+      {answered > 0 && <SaveStatus table="answers" id={cycle.id} />}
+      <View className={`gap-3 ${cramped ? 'flex-col-reverse' : 'flex-row'}`}>
+        <Button label="Back" kind="quiet" onPress={onBack} className="min-w-26" />
+        <Button label={nextLabel} onward disabled={!answer} onPress={onNext} className="grow" />
+      </View>
+    </>
+  );
+  return (
+    <Screen footer={footer} scrollRef={scroll}>
+      <PlayerHeader
+        eyebrow={`Cycle ${cycle.number}`}
+        title={`${item.order} of ${items.length}`}
+        trailing={
+          <Pill label={`Closes ${shortDate(student.clock.lastDayBefore(cycle.closesAt))}`} />
+        }
+        progress={{
+          hue: 'amber',
+          label: 'Statements answered',
+          done: answered,
+          total: items.length,
+        }}
+        onClose={onClose}
+      />
+      {/* Room for three lines, so that the scale stays under the thumb from one statement to the next. */}
+      <View className={`min-h-30 justify-center gap-2 ${wide || cramped ? '' : 'max-h-44 grow'}`}>
+        <AppText variant="eyebrow" muted>
+          Thinking about this term
+        </AppText>
+        <AppText variant="statement" level={2} aria-live="polite">
+          {item.text}
+        </AppText>
+      </View>
+      <View>
+        <AgreementScale statement={item.text} value={answer} onChange={choose} />
+        <View
+          className={`min-h-11 flex-row items-center ${wide ? 'justify-between' : 'justify-center'}`}>
+          {wide && (
+            <AppText variant="caption" muted>
+              You can press 1 to 5, then Enter.
+            </AppText>
+          )}
+          {!answer && <TextLink label="Skip for now" onPress={onNext} />}
+        </View>
+      </View>
+    </Screen>
+  );
+}

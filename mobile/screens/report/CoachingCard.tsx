@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import IconSquare from '../../components/IconSquare';
+import { DIMENSION_LOOKS } from '../../config/looks';
+import { useLayout, useTheme } from '../../hooks/display';
+import type { DimensionWords } from './reportWords';
+import ScoreOutOfTen from './ScoreOutOfTen';
+
+export default function CoachingCard({
+  dimension,
+  name,
+  score,
+  change,
+  coaching,
+  question,
+}: DimensionWords): ReactElement {
+  const look = DIMENSION_LOOKS[dimension];
+  const { text, tint } = useTheme()[look.hue];
+  const { cramped } = useLayout();
+
+  return (
+    <Card className="grow gap-3 p-3.5">
+      <View className="flex-row items-center gap-3">
+        {!cramped && <IconSquare {...look} />}
+        <View className="flex-1">
+          <AppText variant="heading" level={2}>
+            {name}
+          </AppText>
+          {change && (
+            <AppText variant="caption" muted>
+              {change}
+            </AppText>
+          )}
+        </View>
+        <ScoreOutOfTen score={score} color={text} />
+      </View>
+      <AppText className="grow">{coaching}</AppText>
+      <View className="gap-0.5 rounded-xl p-3" style={{ backgroundColor: tint }}>
+        <AppText variant="eyebrow" color={text}>
+          Think about
+        </AppText>
+        <AppText variant="strong">{question}</AppText>
+      </View>
+    </Card>
+  );
+}

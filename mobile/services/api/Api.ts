@@ -1,0 +1,34 @@
+import type { AccessDenial } from '@fivefold/core/refusals';
+import type { Access } from '@fivefold/core/shapes/account';
+import type { PasswordSignIn, SignedIn } from '@fivefold/core/shapes/auth';
+import type {
+  Cycle,
+  Draft,
+  DraftSave,
+  QuestionnaireResponse,
+  Report,
+  Submission,
+} from '@fivefold/core/shapes/questionnaire';
+
+/** No answer came from Fivefold's server: offline, too slow, or something else answered. */
+export class Unreachable extends Error {}
+
+export type Lockout = AccessDenial | 'no_session';
+
+/** The server as the app sees it. A call fails with a `Refusal` or with `Unreachable`. */
+export interface Api {
+  signInWithPassword(details: PasswordSignIn): Promise<SignedIn>;
+  /** Calls tied to one token, so that none can ever go out as the next student to sign in. */
+  forSession(token: string, onLockout: (reason: Lockout) => void): StudentApi;
+}
+
+export interface StudentApi {
+  access(): Promise<Access>;
+  signOut(): Promise<void>;
+
+  cycles(): Promise<Cycle[]>;
+  draft(cycleId: string): Promise<Draft>;
+  saveDraft(draft: DraftSave): Promise<QuestionnaireResponse>;
+  submit(submission: Submission): Promise<Report>;
+  reports(): Promise<Report[]>;
+}

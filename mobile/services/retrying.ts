@@ -1,0 +1,48 @@
+import { SECOND } from '@fivefold/core/durations';
+
+const LONGEST_WAIT = 30 * SECOND;
+
+export interface RetryingJob {
+  /** Resolves after a run that began no earlier than this call, whether or not it worked. */
+  run(): Promise<void>;
+  /** Runs after a delay, unless a run is already planned. */
+  runIn(delay: number): void;
+}
+
+/** A job that runs one at a time, and tries again with backoff until it works or is aborted. */
+export function retrying(work: () => Promise<unknown>, signal: AbortSignal): RetryingJob {
+  let current = Promise.resolve();
+  let next: Promise<void> | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let failures = 0;
+
+  function cancelPlan(): void {
+    clearTimeout(timer);
+    timer = undefined;
+  }
+
+  async function attempt(): Promise<void> {
+    next = undefined;
+    cancelPlan();
+    if (signal.aborted) return;
+    try {
+      await work();
+      failures = 0;
+    } catch {
+      // Spread at random, so that a whole school does not come back in the same second.
+      runIn(Math.min(SECOND * 2 ** failures++, LONGEST_WAIT) * (0.5 + Math.random() / 2));
+    }
+  }
+
+  function run(): Promise<void> {
+    next ??= current = current.then(attempt);
+    return next;
+  }
+
+  function runIn(delay: number): void {
+    if (!signal.aborted) timer ??= setTimeout(run, delay);
+  }
+
+  signal.addEventListener('abort', cancelPlan);
+  return { run, runIn };
+}
