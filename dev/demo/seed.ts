@@ -1,0 +1,71 @@
+import moment from 'moment-timezone';
+import { scheduleCycle } from '@fivefold/server/cycles/scheduling';
+import { atomically, type Queries } from '@fivefold/server/database/connection';
+import { submit } from '@fivefold/server/questionnaire/submit';
+import { addSchool, listSchools } from '@fivefold/server/schools/schools';
+import { LOGINS } from './logins';
+import { addDemoStudent, answersScoring, giveDemoPassword } from './people';
+
+const timeZone = 'Europe/London';
+const LARKFIELD = { slug: 'demo-larkfield', name: 'Larkfield High School', timeZone };
+const HARBOUR = { slug: 'demo-harbour', name: 'Harbour Academy', timeZone };
+
+const MAYAS_REPORTS = [
+  { daysAgo: 200, scores: { V: 5, E: 6, S: 3, P: 4, A: 7 } },
+  { daysAgo: 90, scores: { V: 8, E: 7, S: 4, P: 6, A: 9 } },
+];
+
+/** An hour on the schools' clock, a number of days from today. */
+function at(days: number, hour: number): Date {
+  return moment.tz(timeZone).startOf('day').add(days, 'days').hour(hour).toDate();
+}
+
+/** Fills an empty database with the demo schools, and leaves one that has them as it is. */
+export async function seedDemo(db: Queries): Promise<void> {
+  const schools = await listSchools(db);
+  const real = schools.find(({ slug }) => slug !== LARKFIELD.slug && slug !== HARBOUR.slug);
+  if (real) {
+    throw new Error(
+      `This database holds a real school (${real.name}), so the demo will not run in it.\nUnset DATABASE_URL, or point it at an empty database.`,
+    );
+  }
+  if (schools.length > 0) return;
+  await atomically(db, async (tx) => {
+    await seedLarkfield(tx);
+    await seedHarbour(tx);
+    await giveDemoPassword(tx, LOGINS.sam.email);
+  });
+}
+
+async function seedLarkfield(db: Queries): Promise<void> {
+  const { id } = await addSchool(db, LARKFIELD);
+  const maya = await addDemoStudent(db, id, {
+    email: LOGINS.maya.email,
+    displayName: 'Maya Okafor',
+    yearGroup: 'Year 11',
+  });
+  await addDemoStudent(db, id, {
+    email: LOGINS.noah.email,
+    displayName: 'Noah Bennett',
+    yearGroup: 'Year 7',
+  });
+
+  for (const { daysAgo, scores } of MAYAS_REPORTS) {
+    const cycle = await scheduleCycle(db, id, {
+      opensAt: at(-daysAgo - 2, 8),
+      closesAt: at(-daysAgo + 5, 16),
+    });
+    await submit(db, maya, { cycleId: cycle.id, answers: answersScoring(scores) }, at(-daysAgo, 9));
+  }
+  await scheduleCycle(db, id, { opensAt: at(-2, 8), closesAt: at(12, 16) });
+}
+
+async function seedHarbour(db: Queries): Promise<void> {
+  const { id } = await addSchool(db, HARBOUR);
+  await addDemoStudent(db, id, {
+    email: LOGINS.priya.email,
+    displayName: 'Priya Shah',
+    yearGroup: 'Year 9',
+  });
+  await scheduleCycle(db, id, { opensAt: at(45, 8), closesAt: at(52, 16) });
+}
