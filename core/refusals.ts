@@ -12,7 +12,7 @@ export const REFUSALS = {
   not_found: [404, 'That could not be found'],
   cycle_closed: [409, 'Cycle closed'],
   already_submitted: [409, 'Already submitted'],
-  too_many_records: [409, 'This list is full. Delete some old items first.'],
+  too_many_records: [409, 'This list is full'],
   too_large: [413, 'That request is too large'],
   too_many_tries: [429, 'Too many tries. Wait 15 minutes, or sign in with an emailed code.'],
   server_error: [500, 'Something went wrong on our side'],

@@ -26,12 +26,22 @@ export function schoolClock(utcOffsets: School['utcOffsets']): SchoolClock {
     const time = new Date(at).getTime();
     return new Date(time + offsetAt(time)).toISOString().slice(0, 16);
   };
-  const dayOf = (at: Instant): Day => wallTime(at).slice(0, 10);
+
+  // Lists ask for the days of the same few thousand due dates on every change.
+  const remembering = (shift: number): ((at: string) => Day) => {
+    const days = new Map<string, Day>();
+    return (at) => {
+      const day = days.get(at) ?? wallTime(Date.parse(at) + shift).slice(0, 10);
+      days.set(at, day);
+      return day;
+    };
+  };
+  const dayOfText = remembering(0);
 
   return {
     wallTime,
-    dayOf,
-    lastDayBefore: (deadline) => dayOf(Date.parse(deadline) - 1),
+    dayOf: (at) => (typeof at === 'string' ? dayOfText(at) : wallTime(at).slice(0, 10)),
+    lastDayBefore: remembering(-1),
     middayOn: (day) => {
       const midday = Date.parse(day) + 12 * HOUR;
       return new Date(midday - offsetAt(midday)).toISOString();
@@ -45,4 +55,11 @@ export function daysBetween(from: Day, to: Day): number {
 
 export function addDays(day: Day, count: number): Day {
   return new Date(Date.parse(day) + count * DAY).toISOString().slice(0, 10);
+}
+
+export function isRealDay(text: string): boolean {
+  // Date.parse rolls 30 February over into March, so the day must survive a round trip.
+  return (
+    /^2\d{3}-\d\d-\d\d$/.test(text) && !Number.isNaN(Date.parse(text)) && addDays(text, 0) === text
+  );
 }

@@ -11,3 +11,18 @@ export function ascending<T>(items: readonly T[], keyOf: KeyOf<T>): T[] {
 export function descending<T>(items: readonly T[], keyOf: KeyOf<T>): T[] {
   return ascending(items, keyOf).reverse();
 }
+
+/** `Map.groupBy`, which Node 20 lacks. */
+export function groupBy<T, Key>(
+  items: readonly T[],
+  keyOf: (item: T) => Key,
+): Map<Key, [T, ...T[]]> {
+  const groups = new Map<Key, [T, ...T[]]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}

@@ -1,4 +1,4 @@
-import Type, { type TNull, type TObject, type TSchema, type TString, type TUnion } from 'typebox';
+import Type, { type Static, type TObject, type TSchema, type TString, type TUnsafe } from 'typebox';
 import { DIMENSIONS, perDimension, type PerDimension } from '../dimensions';
 import { SCALE } from '../limits';
 
@@ -15,7 +15,7 @@ export const Instant = Type.String({
 });
 export const CalendarDay = Type.String({ format: 'date', pattern: '^(19|2\\d)' });
 
-export const DimensionCode = Type.Enum(DIMENSIONS);
+export const DimensionCode = Type.Enum(DIMENSIONS, { type: 'string' });
 export const Rating = Type.Enum(SCALE, { type: 'integer' });
 
 /** What a student typed. PostgreSQL cannot store NUL or half of a surrogate pair. */
@@ -27,8 +27,18 @@ export function FilledText(maxLength: number): TString {
   return Type.String({ ...Text(maxLength), minLength: 1, allOf: [{ pattern: '\\S' }] });
 }
 
-export function Nullable<T extends TSchema>(schema: T): TUnion<[T, TNull]> {
-  return Type.Union([schema, Type.Null()]);
+/** A list of types, which is written out several times faster than `anyOf`. */
+export function Nullable<T extends TSchema>(
+  schema: T,
+  options: object = {},
+): TUnsafe<Static<T> | null> {
+  const { type, enum: allowed } = schema as { type?: string; enum?: unknown[] };
+  return Type.Unsafe({
+    ...schema,
+    ...options,
+    type: [type, 'null'],
+    ...(allowed && { enum: [...allowed, null] }),
+  });
 }
 
 export function ByDimension<T extends TSchema>(schema: T): TObject<PerDimension<T>> {

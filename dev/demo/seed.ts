@@ -1,24 +1,24 @@
-import moment from 'moment-timezone';
 import { scheduleCycle } from '@fivefold/server/cycles/scheduling';
 import { atomically, type Queries } from '@fivefold/server/database/connection';
 import { submit } from '@fivefold/server/questionnaire/submit';
 import { addSchool, listSchools } from '@fivefold/server/schools/schools';
+import { seedAssignments } from './assignments';
+import { at, DEMO_TIME_ZONE } from './dates';
 import { LOGINS } from './logins';
 import { addDemoStudent, answersScoring, giveDemoPassword } from './people';
+import { seedPlans } from './plans';
 
-const timeZone = 'Europe/London';
-const LARKFIELD = { slug: 'demo-larkfield', name: 'Larkfield High School', timeZone };
-const HARBOUR = { slug: 'demo-harbour', name: 'Harbour Academy', timeZone };
+const LARKFIELD = {
+  slug: 'demo-larkfield',
+  name: 'Larkfield High School',
+  timeZone: DEMO_TIME_ZONE,
+};
+const HARBOUR = { slug: 'demo-harbour', name: 'Harbour Academy', timeZone: DEMO_TIME_ZONE };
 
 const MAYAS_REPORTS = [
   { daysAgo: 200, scores: { V: 5, E: 6, S: 3, P: 4, A: 7 } },
   { daysAgo: 90, scores: { V: 8, E: 7, S: 4, P: 6, A: 9 } },
 ];
-
-/** An hour on the schools' clock, a number of days from today. */
-function at(days: number, hour: number): Date {
-  return moment.tz(timeZone).startOf('day').add(days, 'days').hour(hour).toDate();
-}
 
 /** Fills an empty database with the demo schools, and leaves one that has them as it is. */
 export async function seedDemo(db: Queries): Promise<void> {
@@ -58,6 +58,8 @@ async function seedLarkfield(db: Queries): Promise<void> {
     await submit(db, maya, { cycleId: cycle.id, answers: answersScoring(scores) }, at(-daysAgo, 9));
   }
   await scheduleCycle(db, id, { opensAt: at(-2, 8), closesAt: at(12, 16) });
+  await seedAssignments(db, maya);
+  await seedPlans(db, maya.id);
 }
 
 async function seedHarbour(db: Queries): Promise<void> {

@@ -32,6 +32,11 @@ const VARIANTS = {
   label: { face: faces.bold, grows: 2, classes: 'text-[1rem] leading-[1.3]' },
   body: { face: faces.medium, grows: 2, classes: 'text-[0.9375rem] leading-[1.45]' },
   strong: { face: faces.bold, grows: 2, classes: 'text-[0.9375rem] leading-[1.3]' },
+  day: {
+    face: faces.bold,
+    grows: 1.5,
+    classes: 'text-[15px] leading-[1.2] web:text-[calc(7px+0.5rem)]',
+  },
   caption: { face: faces.medium, grows: 2, classes: 'text-[0.8125rem] leading-[1.35]' },
   tag: { face: faces.bold, grows: 2, classes: 'text-[0.75rem] leading-[1.35]' },
   eyebrow: {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Look } from '../config/looks';
 import AppModal from './AppModal';
@@ -13,6 +13,7 @@ interface ConfirmModalProps {
   cancelLabel: string;
   onConfirm: () => void;
   onCancel: () => void;
+  children?: ReactNode;
 }
 
 export default function ConfirmModal({
@@ -23,10 +24,12 @@ export default function ConfirmModal({
   cancelLabel,
   onConfirm,
   onCancel,
+  children,
 }: ConfirmModalProps): ReactElement {
   return (
     <AppModal title={title} look={look} onDismiss={onCancel}>
       <AppText muted>{detail}</AppText>
+      {children}
       {/* The way out comes first, so that it is what a stray Enter presses. */}
       <View className="gap-3">
         <Button label={cancelLabel} kind="quiet" onPress={onCancel} />

@@ -19,6 +19,8 @@ export interface FieldProps<Values extends FieldValues> extends TextInputProps {
   label: string;
   /** Set where the label is already shown above the field. */
   labelledAbove?: boolean;
+  /** The id of the text that a screen reader should read with it. */
+  describedBy?: string;
   icon?: IconName;
 }
 
@@ -28,6 +30,7 @@ export default function Field<Values extends FieldValues>({
   name,
   label,
   labelledAbove,
+  describedBy,
   icon,
   secureTextEntry,
   onChangeText,
@@ -73,7 +76,7 @@ export default function Field<Values extends FieldValues>({
         }}
         aria-label={label}
         aria-invalid={Boolean(error)}
-        aria-describedby={error && errorId}
+        aria-describedby={error ? errorId : describedBy}
         secureTextEntry={secureTextEntry && !shown}
         placeholderTextColor={theme.muted}
         cursorColor={theme.amber.text}

@@ -13,7 +13,7 @@ interface SectionTitleProps {
 
 export default function SectionTitle({ title, pill, onPress }: SectionTitleProps): ReactElement {
   return (
-    <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
+    <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
       <AppText variant="heading" level={2} className="max-w-full">
         {title}
       </AppText>

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import type { HueName } from '../config/theme';
 import { useTheme } from '../hooks/display';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -8,7 +7,7 @@ import Tappable from './Tappable';
 interface TextLinkProps {
   label: string;
   onPress: () => void;
-  hue?: HueName;
+  color?: string;
   onward?: boolean;
   className?: string;
 }
@@ -16,11 +15,12 @@ interface TextLinkProps {
 export default function TextLink({
   label,
   onPress,
-  hue = 'amber',
+  color,
   onward,
   className = 'self-start',
 }: TextLinkProps): ReactElement {
-  const { text } = useTheme()[hue];
+  const { amber } = useTheme();
+  const text = color ?? amber.text;
   return (
     <Tappable
       onPress={onPress}

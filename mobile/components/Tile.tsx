@@ -37,7 +37,7 @@ export default function Tile({
             </View>
           )}
         </View>
-        <View className="-mr-3">
+        <View className="-mr-2">
           <AppText variant="heading" color={onGradient}>
             {title}
           </AppText>

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { OFFLINE_LOOK } from '../config/looks';
 import { useAttempt } from '../hooks/useAttempt';
 import type { TableName } from '../services/sync/tables';
@@ -7,32 +6,21 @@ import { useApp } from '../stores/context';
 import { useRecords } from '../stores/useRecords';
 import Button from './Button';
 import EmptyState from './EmptyState';
+import Skeleton from './Skeleton';
 
 interface WhenLoadedProps {
   tables: TableName[];
   children: ReactNode;
 }
 
-export function useLoaded(tables: TableName[]): boolean {
-  return useRecords((state) => tables.every((name) => name in state.tables));
-}
-
 /** Holds a screen back until the device has its data, so that "not here yet" never reads as "none". */
 export default function WhenLoaded({ tables, children }: WhenLoadedProps): ReactNode {
-  const loaded = useLoaded(tables);
+  const loaded = useRecords((state) => tables.every((name) => name in state.tables));
   const online = useRecords(({ connection }) => connection === 'online');
   const retry = useAttempt(useApp().session.refresh);
 
   if (loaded) return children;
-  if (online) {
-    return (
-      <View role="progressbar" aria-label="Loading" className="gap-4">
-        <View className="h-44 rounded-card bg-well" />
-        <View className="h-6 w-36 rounded-md bg-well" />
-        <View className="h-28 rounded-card bg-well" />
-      </View>
-    );
-  }
+  if (online) return <Skeleton />;
   return (
     <EmptyState
       look={OFFLINE_LOOK}

@@ -1,6 +1,7 @@
 import { string, type StringSchema } from 'yup';
 import { EMAIL_PATTERN } from '@fivefold/core/email';
 import { MAX_LENGTH } from '@fivefold/core/limits';
+import { isRealDay } from '@fivefold/core/schoolClock';
 
 const tooLong = (limit: number): string => `Use ${limit} characters or fewer`;
 
@@ -19,3 +20,9 @@ export const emailRule = filledText(MAX_LENGTH.email, 'Type your school email').
 export const passwordRule = string()
   .required('Type your password')
   .max(MAX_LENGTH.password, tooLong(MAX_LENGTH.password));
+
+/** A day as YYYY-MM-DD, or null for none. */
+export const dayRule = string()
+  .nullable()
+  .defined()
+  .test('real', 'That isn’t a real date', (day) => day === null || isRealDay(day));

@@ -19,11 +19,19 @@ export const DIMENSION_LOOKS: PerDimension<Look> = {
 export const SECTION_LOOKS = {
   Hub: { hue: 'amber', icon: 'home' },
   Report: { hue: 'violet', icon: 'chart-box' },
+  Activities: { hue: 'orange', icon: 'lightbulb-on' },
+  Assignments: { hue: 'green', icon: 'clipboard-text' },
+  Planner: { hue: 'blue', icon: 'checkbox-marked' },
+  Calendar: { hue: 'pink', icon: 'calendar-month' },
+  Revision: { hue: 'cyan', icon: 'brain' },
   Menu: { hue: 'amber', icon: 'view-grid' },
 } satisfies Record<string, Look>;
 
 export type SectionName = keyof typeof SECTION_LOOKS;
+export const SECTION_NAMES = Object.keys(SECTION_LOOKS) as SectionName[];
 
 export const QUESTIONNAIRE_LOOK: Look = { hue: 'amber', icon: 'clipboard-edit' };
 export const OFFLINE_LOOK: Look = { hue: 'amber', icon: 'cloud-off-outline' };
 export const PROBLEM_LOOK: Look = { hue: 'red', icon: 'alert-circle-outline' };
+export const HOMEWORK_LOOK: Look = { hue: 'green', icon: 'book-open-page-variant' };
+export const COMMENT_LOOK: Look = { hue: 'violet', icon: 'message-text' };

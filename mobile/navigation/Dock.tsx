@@ -6,6 +6,8 @@ import Icon from '../components/Icon';
 import { SECTION_LOOKS } from '../config/looks';
 import { FLOATING_SHADOW } from '../config/theme';
 import { useLayout, useTheme } from '../hooks/display';
+import { useBadge } from '../stores/assignments';
+import Badge from './Badge';
 import { DOCKED } from './dockLayout';
 import SectionLink from './SectionLink';
 
@@ -16,6 +18,7 @@ interface DockProps {
 export default memo(function Dock({ current }: DockProps): ReactElement {
   const { amber, muted } = useTheme();
   const { cramped } = useLayout();
+  const news = useBadge();
   const bottom = Math.max(useSafeAreaInsets().bottom, 14);
   return (
     <View
@@ -25,11 +28,13 @@ export default memo(function Dock({ current }: DockProps): ReactElement {
       style={{ bottom, boxShadow: FLOATING_SHADOW }}>
       {DOCKED.map(({ section, restingIcon }) => {
         const here = section === current;
+        const badge = section === 'Assignments' ? news : 0;
         return (
           <SectionLink
             key={section}
             section={section}
             here={here}
+            badge={badge}
             className="min-h-17 grow items-center justify-center gap-0.5 rounded-sheet">
             <View
               className="h-8 w-13 items-center justify-center rounded-2xl"
@@ -39,6 +44,7 @@ export default memo(function Dock({ current }: DockProps): ReactElement {
                 color={here ? amber.text : muted}
                 size={24}
               />
+              {badge > 0 && <Badge count={badge} className="absolute -top-1 left-7" />}
             </View>
             {!cramped && (
               <AppText variant="tag" muted={!here}>

@@ -7,12 +7,14 @@ import { useGo } from './useGo';
 interface SectionLinkProps extends Pick<ViewProps, 'className' | 'style' | 'children'> {
   section: SectionName;
   here: boolean;
+  badge: number;
 }
 
 /** An item of the dock or the rail. In a browser it is a real link, which a new tab can open. */
 export default function SectionLink({
   section,
   here,
+  badge,
   className,
   ...rest
 }: SectionLinkProps): ReactElement {
@@ -33,7 +35,7 @@ export default function SectionLink({
   return (
     <Pressable
       role="link"
-      aria-label={section}
+      aria-label={badge > 0 ? `${section}, ${badge} new` : section}
       onPress={follow}
       className={`active:opacity-70 ${className}`}
       {...link}

@@ -3,9 +3,14 @@ import { useNavigationState, useRoute } from '@react-navigation/native';
 import { Activity, type PropsWithChildren, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useLayout } from '../hooks/display';
+import ActivitiesScreen from '../screens/activities/ActivitiesScreen';
+import AssignmentsScreen from '../screens/assignments/AssignmentsScreen';
+import CalendarScreen from '../screens/calendar/CalendarScreen';
 import HubScreen from '../screens/hub/HubScreen';
 import MenuScreen from '../screens/menu/MenuScreen';
+import PlannerScreen from '../screens/planner/PlannerScreen';
 import ReportScreen from '../screens/report/ReportScreen';
+import RevisionScreen from '../screens/revision/RevisionScreen';
 import Dock from './Dock';
 import { isDocked } from './dockLayout';
 import type { SectionParams } from './routes';
@@ -32,6 +37,11 @@ export default function SectionsNavigator(): ReactElement {
       }}>
       <Tabs.Screen name="Hub" component={HubScreen} />
       <Tabs.Screen name="Report" component={ReportScreen} />
+      <Tabs.Screen name="Activities" component={ActivitiesScreen} />
+      <Tabs.Screen name="Assignments" component={AssignmentsScreen} />
+      <Tabs.Screen name="Planner" component={PlannerScreen} />
+      <Tabs.Screen name="Calendar" component={CalendarScreen} />
+      <Tabs.Screen name="Revision" component={RevisionScreen} />
       <Tabs.Screen name="Menu" component={MenuScreen} />
     </Tabs.Navigator>
   );

@@ -4,32 +4,37 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../components/AppText';
 import Icon from '../components/Icon';
 import Mark from '../components/Mark';
-import { SECTION_LOOKS, type SectionName } from '../config/looks';
+import { SECTION_LOOKS, SECTION_NAMES, type SectionName } from '../config/looks';
 import { FLOATING_SHADOW } from '../config/theme';
 import { useTheme } from '../hooks/display';
+import { useBadge } from '../stores/assignments';
+import Badge from './Badge';
 import SectionLink from './SectionLink';
 
 // The rail lists everything, so it has no need of the Menu.
-const SECTIONS = (Object.keys(SECTION_LOOKS) as SectionName[]).filter((name) => name !== 'Menu');
+const SECTIONS = SECTION_NAMES.filter((name) => name !== 'Menu');
 
 interface RailItemProps {
   section: SectionName;
   here: boolean;
+  badge: number;
 }
 
-const RailItem = memo(function RailItem({ section, here }: RailItemProps): ReactElement {
+const RailItem = memo(function RailItem({ section, here, badge }: RailItemProps): ReactElement {
   const { amber, muted } = useTheme();
   const colour = here ? amber.text : muted;
   return (
     <SectionLink
       section={section}
       here={here}
+      badge={badge}
       className="min-h-12 flex-row items-center gap-3 rounded-2xl px-3.5 web:hover:bg-well"
       style={here && { backgroundColor: amber.tint }}>
       <Icon name={SECTION_LOOKS[section].icon} color={colour} />
       <AppText variant="strong" color={colour} className="flex-1">
         {section}
       </AppText>
+      {badge > 0 && <Badge count={badge} />}
     </SectionLink>
   );
 });
@@ -40,6 +45,7 @@ interface SideRailProps {
 
 export default memo(function SideRail({ current }: SideRailProps): ReactElement {
   const { top, bottom, left } = useSafeAreaInsets();
+  const badge = useBadge();
   const margins = { marginTop: top + 20, marginBottom: bottom + 20, marginLeft: left + 20 };
   return (
     <View
@@ -53,7 +59,12 @@ export default memo(function SideRail({ current }: SideRailProps): ReactElement 
       </View>
       <ScrollView contentContainerClassName="p-3">
         {SECTIONS.map((section) => (
-          <RailItem key={section} section={section} here={section === current} />
+          <RailItem
+            key={section}
+            section={section}
+            here={section === current}
+            badge={section === 'Assignments' ? badge : 0}
+          />
         ))}
       </ScrollView>
     </View>

@@ -1,12 +1,19 @@
 import { getFocusedRouteNameFromRoute, type NavigationState } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import Toast from '../components/Toast';
 import type { SectionName } from '../config/looks';
 import { useLayout } from '../hooks/display';
+import Editors from './Editors';
 import SideRail from './SideRail';
 
 /** The section that the rail marks while a screen is open above the sections. */
-const HOME_SECTION: Record<string, SectionName> = { Questionnaire: 'Hub' };
+const HOME_SECTION: Record<string, SectionName> = {
+  Questionnaire: 'Hub',
+  Activity: 'Activities',
+  Homework: 'Assignments',
+  Comment: 'Assignments',
+};
 
 interface StudentFrameProps {
   state: NavigationState;
@@ -21,7 +28,11 @@ export default function StudentFrame({ state, children }: StudentFrameProps): Re
   return (
     <View className="flex-1 flex-row bg-page">
       {wide && <SideRail current={section ?? 'Hub'} />}
-      <View className="flex-1">{children}</View>
+      <View className="flex-1">
+        {children}
+        <Toast />
+        <Editors />
+      </View>
     </View>
   );
 }

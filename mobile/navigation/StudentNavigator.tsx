@@ -1,5 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import ActivityScreen from '../screens/activities/ActivityScreen';
+import CommentScreen from '../screens/assignments/CommentScreen';
+import HomeworkScreen from '../screens/homework/HomeworkScreen';
 import QuestionnaireScreen from '../screens/questionnaire/QuestionnaireScreen';
 import { studentLinks } from './links';
 import type { StudentParams } from './routes';
@@ -17,6 +20,9 @@ export default function StudentNavigator(): ReactElement {
         layout={({ state, children }) => <StudentFrame state={state}>{children}</StudentFrame>}>
         <Stack.Screen name="Sections" component={SectionsNavigator} />
         <Stack.Screen name="Questionnaire" component={QuestionnaireScreen} />
+        <Stack.Screen name="Activity" component={ActivityScreen} />
+        <Stack.Screen name="Homework" component={HomeworkScreen} />
+        <Stack.Screen name="Comment" component={CommentScreen} />
       </Stack.Navigator>
     </ThemedNavigation>
   );

@@ -5,6 +5,7 @@ import type { SectionName } from '../config/looks';
 export const DOCKED: { section: SectionName; restingIcon: IconName }[] = [
   { section: 'Hub', restingIcon: 'home-outline' },
   { section: 'Report', restingIcon: 'chart-box-outline' },
+  { section: 'Assignments', restingIcon: 'clipboard-text-outline' },
   { section: 'Menu', restingIcon: 'view-grid-outline' },
 ];
 

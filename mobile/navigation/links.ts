@@ -1,6 +1,6 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
-import type { SectionName } from '../config/looks';
+import { SECTION_NAMES, type SectionName } from '../config/looks';
 import { keepWantedPath, takeWantedPath } from '../services/wantedPath';
 import type { SignedOutParams, StudentParams } from './routes';
 
@@ -29,12 +29,14 @@ export const studentLinks = (): LinkingOptions<StudentParams> => ({
     screens: {
       Sections: {
         screens: {
-          Hub: sectionPath('Hub'),
+          ...Object.fromEntries(SECTION_NAMES.map((name) => [name, sectionPath(name)])),
           Report: { path: sectionPath('Report'), parse: { cycle: Number } },
-          Menu: sectionPath('Menu'),
         },
       },
       Questionnaire: 'questionnaire',
+      Activity: 'activities/:id',
+      Homework: 'homework/:id',
+      Comment: 'comments/:id',
     },
   },
   // A link that had to wait for sign-in opens once the student is in.

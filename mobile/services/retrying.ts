@@ -7,6 +7,8 @@ export interface RetryingJob {
   run(): Promise<void>;
   /** Runs after a delay, unless a run is already planned. */
   runIn(delay: number): void;
+  /** Runs now or, if it was asked this way a moment ago, once the gap has passed. */
+  runAtMostEvery(gap: number): void;
 }
 
 /** A job that runs one at a time, and tries again with backoff until it works or is aborted. */
@@ -15,6 +17,7 @@ export function retrying(work: () => Promise<unknown>, signal: AbortSignal): Ret
   let next: Promise<void> | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
+  let lastAsked = -Infinity;
 
   function cancelPlan(): void {
     clearTimeout(timer);
@@ -43,6 +46,11 @@ export function retrying(work: () => Promise<unknown>, signal: AbortSignal): Ret
     if (!signal.aborted) timer ??= setTimeout(run, delay);
   }
 
+  function runAtMostEvery(gap: number): void {
+    runIn(performance.now() - lastAsked < gap ? gap : 0);
+    lastAsked = performance.now();
+  }
+
   signal.addEventListener('abort', cancelPlan);
-  return { run, runIn };
+  return { run, runIn, runAtMostEvery };
 }

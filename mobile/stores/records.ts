@@ -4,7 +4,7 @@ import { Unreachable, type StudentApi } from '../services/api/Api';
 import type { DeviceStorage } from '../services/Device';
 import { retrying } from '../services/retrying';
 import { cachePrefix, outboxPrefix } from '../services/storageKeys';
-import { FEEDS } from '../services/sync/features';
+import { BADGE_FEED, FEEDS, WRITERS } from '../services/sync/features';
 import { Outbox, type Edit } from '../services/sync/Outbox';
 import { overlay, type Overlay } from '../services/sync/overlay';
 import { RecordCache } from '../services/sync/RecordCache';
@@ -19,6 +19,8 @@ import type {
 
 /** Long enough to gather a burst of typing into one call. */
 const SEND_DELAY = 0.4 * SECOND;
+/** The badge refreshes after each sync, but not once for every answer of a questionnaire. */
+const BADGE_GAP = 20 * SECOND;
 
 export interface RecordsState extends Overlay {
   /** How the last call to the server went. */
@@ -97,6 +99,7 @@ export async function openRecords({
   async function send(): Promise<void> {
     if (outbox.latest().every((edit) => edit.refusal)) return;
     await noteOutcome(sendOutbox({ api, outbox, cache, signal }));
+    pulls.get(BADGE_FEED)?.runAtMostEvery(BADGE_GAP);
   }
 
   async function pull(feed: Feed): Promise<void> {
@@ -104,7 +107,7 @@ export async function openRecords({
     await showNow(cache.replace(await noteOutcome(feed(api)), whenAsked));
   }
 
-  const pulls = FEEDS.map((feed) => retrying(() => pull(feed), signal));
+  const pulls = new Map(FEEDS.map((feed) => [feed, retrying(() => pull(feed), signal)]));
   const sender = retrying(send, signal);
 
   const stopWatching = storage.watch((key, value) => {
@@ -131,7 +134,7 @@ export async function openRecords({
         updatedAt: new Date(stamp).toISOString(),
       } as Stamped as Edit['row'];
       await outbox.add({ table, row: stamped });
-      sender.runIn(SEND_DELAY);
+      sender.runIn(WRITERS[table].urgent ? 0 : SEND_DELAY);
     },
     accept: (rows) => showNow(cache.merge(rows)),
     discard: (which) => outbox.settle(outbox.latest().filter(which)),
@@ -141,7 +144,7 @@ export async function openRecords({
         sender.runIn(SEND_DELAY);
       }
     },
-    sync: () => Promise.all([sender, ...pulls].map((job) => job.run())),
+    sync: () => Promise.all([sender, ...pulls.values()].map((job) => job.run())),
     close: () => lifetime.abort(),
   };
 }

@@ -19,6 +19,10 @@ export function useTable<Name extends TableName>(name: Name): Table<Name> {
   return useRecords((state) => tableIn(state, name));
 }
 
+export function useRow<Name extends TableName>(name: Name, id: string): Rows[Name] | undefined {
+  return useRecords((state) => tableIn(state, name).get(id));
+}
+
 export function useRows<Name extends TableName>(name: Name): Rows[Name][] {
   const table = useTable(name);
   return useMemo(() => [...table.values()], [table]);

@@ -1,6 +1,8 @@
 import { Migrator, sql, type Migration } from 'kysely';
 import type { Database } from './connection';
 import questionnaire from './migrations/001-questionnaire';
+import study from './migrations/002-study';
+import planning from './migrations/003-planning';
 
 function step(statements: string): Migration {
   return {
@@ -13,6 +15,8 @@ function step(statements: string): Migration {
 // A released migration never changes: add another.
 const MIGRATIONS: Record<string, Migration> = {
   '001-questionnaire': step(questionnaire),
+  '002-study': step(study),
+  '003-planning': step(planning),
 };
 
 /** Safe when several copies start at once: the migrator holds a lock. */

@@ -1,6 +1,8 @@
 import type { ColumnType, Generated, JSONColumnType } from 'kysely';
 import type { ScalePoint } from '@fivefold/core/limits';
 import type { AuthMethod } from '@fivefold/core/shapes/account';
+import type { ActivityEdit } from '@fivefold/core/shapes/activities';
+import type { Mark } from '@fivefold/core/shapes/assignments';
 import type { Report } from '@fivefold/core/shapes/questionnaire';
 
 type Time = ColumnType<string, Date | string, Date | string>;
@@ -10,6 +12,9 @@ interface Stamped {
   updatedAt: Time;
   futureStamp: Time | null;
 }
+
+/** The other columns of such a table follow its schema in core. */
+type OwnRecord = Stamped & { id: string; studentId: string; deleted: boolean };
 
 export interface Tables {
   schools: {
@@ -35,6 +40,7 @@ export interface Tables {
     rostered: Generated<boolean>;
     notificationsEnabled: Generated<boolean>;
     deletionRequestedAt: Time | null;
+    assignmentsSeenAt: Time | null;
     createdAt: Generated<string>;
   };
   sessions: {
@@ -67,4 +73,35 @@ export interface Tables {
     suggestions: JSONColumnType<Report['suggestions']>;
     createdAt: Time;
   };
+  activityProgress: Stamped &
+    Pick<ActivityEdit, 'responses' | 'state'> & {
+      id: Generated<string>;
+      studentId: string;
+      activityId: string;
+    };
+  homeworkSets: {
+    id: Generated<string>;
+    schoolId: string;
+    title: string;
+    items: JSONColumnType<{ id: string; prompt: string; answer: string }[]>;
+    dueAt: Time | null;
+    xpPerItem: number;
+    assignedAt: Time;
+  };
+  homeworkProgress: {
+    id: Generated<string>;
+    studentId: string;
+    setId: string;
+    marks: JSONColumnType<Record<string, Mark>>;
+  };
+  comments: {
+    id: Generated<string>;
+    studentId: string;
+    authorRole: string;
+    body: string;
+    createdAt: Time;
+    readAt: Time | null;
+  };
+  tasks: OwnRecord;
+  revisionTopics: OwnRecord;
 }

@@ -1,10 +1,13 @@
 import compress from '@fastify/compress';
 import etag from '@fastify/etag';
 import { Refusal } from '@fivefold/core/refusals';
+import { activityRoutes } from '../activities/routes';
+import { assignmentRoutes } from '../assignments/routes';
 import { guardRoutes } from '../auth/guard';
 import { authRoutes } from '../auth/routes';
 import { cycleRoutes } from '../cycles/routes';
 import type { Routes } from '../parts';
+import { planningRoutes } from '../planning/routes';
 import { questionnaireRoutes } from '../questionnaire/routes';
 import { reportRoutes } from '../reports/routes';
 import { studentRoutes } from '../students/routes';
@@ -17,6 +20,9 @@ const FEATURES: Routes[] = [
   cycleRoutes,
   questionnaireRoutes,
   reportRoutes,
+  activityRoutes,
+  assignmentRoutes,
+  planningRoutes,
 ];
 
 // School computers are shared, so no answer may rest in a browser's cache.

@@ -4,10 +4,15 @@ import { firstName } from '@fivefold/core/names';
 import Avatar from '../../components/Avatar';
 import Columns from '../../components/Columns';
 import SectionScreen from '../../components/SectionScreen';
+import WhenLoaded from '../../components/WhenLoaded';
+import { useLayout } from '../../hooks/display';
 import { useStudent } from '../../stores/context';
 import { useTimely, useToday } from '../../stores/time';
+import SectionTiles from '../menu/SectionTiles';
+import ComingUp from './ComingUp';
 import CycleCard from './CycleCard';
 import LatestScores from './LatestScores';
+import TodayTasks from './TodayTasks';
 
 function partOfDay(wallTime: string): string {
   const hour = Number(wallTime.slice(11, 13));
@@ -17,6 +22,7 @@ function partOfDay(wallTime: string): string {
 
 export default function HubScreen(): ReactElement {
   const { profile, clock } = useStudent();
+  const { wide } = useLayout();
   const today = useToday();
   const greeting = useTimely((now) => partOfDay(clock.wallTime(now)));
 
@@ -31,6 +37,15 @@ export default function HubScreen(): ReactElement {
         <CycleCard />
         <LatestScores />
       </Columns>
+      <WhenLoaded tables={['tasks', 'homework']}>
+        <Columns>
+          <TodayTasks />
+          <ComingUp />
+        </Columns>
+        <SectionTiles
+          sections={wide ? ['Activities', 'Assignments', 'Revision'] : ['Activities', 'Revision']}
+        />
+      </WhenLoaded>
     </SectionScreen>
   );
 }

@@ -1,19 +1,13 @@
 import type { ReactElement } from 'react';
 import SectionScreen from '../../components/SectionScreen';
 import SignOutButton from '../../components/SignOutButton';
-import Tile from '../../components/Tile';
-import { SECTION_LOOKS } from '../../config/looks';
-import { useGo } from '../../navigation/useGo';
+import SectionTiles from './SectionTiles';
 
 export default function MenuScreen(): ReactElement {
-  const go = useGo();
   return (
     <SectionScreen section="Menu" eyebrow="Everything in one place">
-      <Tile
-        {...SECTION_LOOKS.Report}
-        title="Report"
-        summary="Your five scores"
-        onPress={() => go.to('Report')}
+      <SectionTiles
+        sections={['Report', 'Activities', 'Assignments', 'Planner', 'Calendar', 'Revision']}
       />
       <SignOutButton />
     </SectionScreen>

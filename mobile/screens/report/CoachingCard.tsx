@@ -3,8 +3,10 @@ import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import IconSquare from '../../components/IconSquare';
+import TextLink from '../../components/TextLink';
 import { DIMENSION_LOOKS } from '../../config/looks';
 import { useLayout, useTheme } from '../../hooks/display';
+import { useGo } from '../../navigation/useGo';
 import type { DimensionWords } from './reportWords';
 import ScoreOutOfTen from './ScoreOutOfTen';
 
@@ -16,6 +18,7 @@ export default function CoachingCard({
   coaching,
   question,
 }: DimensionWords): ReactElement {
+  const go = useGo();
   const look = DIMENSION_LOOKS[dimension];
   const { text, tint } = useTheme()[look.hue];
   const { cramped } = useLayout();
@@ -43,6 +46,13 @@ export default function CoachingCard({
         </AppText>
         <AppText variant="strong">{question}</AppText>
       </View>
+      <TextLink
+        label={`${name} activities`}
+        color={text}
+        onward
+        className="-my-2 self-start"
+        onPress={() => go.to('Activities', { dimension })}
+      />
     </Card>
   );
 }

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
+import Button from '../../components/Button';
 import HeroCard from '../../components/HeroCard';
+import TextLink from '../../components/TextLink';
 import { DIMENSION_LOOKS } from '../../config/looks';
 import { useTheme } from '../../hooks/display';
+import { useGo } from '../../navigation/useGo';
 import type { DimensionWords } from './reportWords';
 import ScoreOutOfTen from './ScoreOutOfTen';
 
@@ -14,7 +17,9 @@ export default function StartHereCard({
   change,
   coaching,
   question,
+  suggestion,
 }: DimensionWords): ReactElement {
+  const go = useGo();
   const look = DIMENSION_LOOKS[dimension];
   const { onGradient, pane } = useTheme()[look.hue];
 
@@ -35,6 +40,20 @@ export default function StartHereCard({
           {question}
         </AppText>
       </View>
+      <Button
+        label={`Try: ${suggestion.title}`}
+        kind="hero"
+        hue={look.hue}
+        onward
+        onPress={() => go.open('Activity', { id: suggestion.activityId })}
+      />
+      <TextLink
+        label={`${name} activities`}
+        color={onGradient}
+        onward
+        className="-my-2 self-center"
+        onPress={() => go.to('Activities', { dimension })}
+      />
     </HeroCard>
   );
 }

@@ -1,6 +1,13 @@
 import type { AccessDenial } from '@fivefold/core/refusals';
 import type { Access } from '@fivefold/core/shapes/account';
+import type { Activities, ActivityEdit, ActivityProgress } from '@fivefold/core/shapes/activities';
+import type {
+  Assignments,
+  HomeworkAnswers,
+  HomeworkProgress,
+} from '@fivefold/core/shapes/assignments';
 import type { PasswordSignIn, SignedIn } from '@fivefold/core/shapes/auth';
+import type { TaskEdit, Tombstone, TopicEdit } from '@fivefold/core/shapes/planning';
 import type {
   Cycle,
   Draft,
@@ -31,4 +38,21 @@ export interface StudentApi {
   saveDraft(draft: DraftSave): Promise<QuestionnaireResponse>;
   submit(submission: Submission): Promise<Report>;
   reports(): Promise<Report[]>;
+
+  activities(): Promise<Activities>;
+  saveActivity(activityId: string, edit: ActivityEdit): Promise<ActivityProgress>;
+
+  assignments(): Promise<Assignments>;
+  markSeen(seenAt: string): Promise<void>;
+  answerHomework(setId: string, answers: HomeworkAnswers): Promise<HomeworkProgress>;
+  markRead(commentId: string): Promise<void>;
+
+  tasks: ListApi<TaskEdit & { id: string }>;
+  topics: ListApi<TopicEdit & { id: string }>;
+}
+
+/** A list of the student's own. A change gives the record that won. */
+export interface ListApi<Row> {
+  list(): Promise<Row[]>;
+  save(row: Row | Tombstone): Promise<Row | Tombstone>;
 }

@@ -1,4 +1,4 @@
-import type { Api, StudentApi } from './Api';
+import type { Api, ListApi, StudentApi } from './Api';
 import { httpClient, type HttpClient } from './httpClient';
 
 export function httpApi(serverUrl: string): Api {
@@ -11,6 +11,14 @@ export function httpApi(serverUrl: string): Api {
 }
 
 function studentApi({ get, send }: HttpClient): StudentApi {
+  const listAt = <Row extends { id: string; updatedAt: string }>(path: string): ListApi<Row> => ({
+    list: () => get(path),
+    save: (row) =>
+      'deleted' in row
+        ? send('delete', `${path}/${row.id}?updatedAt=${row.updatedAt}`)
+        : send('put', `${path}/${row.id}`, row),
+  });
+
   return {
     access: () => get('/me/access'),
     signOut: () => send('post', '/auth/logout'),
@@ -20,5 +28,16 @@ function studentApi({ get, send }: HttpClient): StudentApi {
     saveDraft: (draft) => send('put', '/questionnaire/draft', draft),
     submit: (submission) => send('post', '/questionnaire/submit', submission),
     reports: () => get('/reports'),
+
+    activities: () => get('/activities'),
+    saveActivity: (activityId, edit) => send('put', `/activity-progress/${activityId}`, edit),
+
+    assignments: () => get('/assignments'),
+    markSeen: (seenAt) => send('post', '/assignments/seen', { seenAt }),
+    answerHomework: (setId, answers) => send('put', `/homework-progress/${setId}`, answers),
+    markRead: (commentId) => send('post', `/comments/${commentId}/read`),
+
+    tasks: listAt('/tasks'),
+    topics: listAt('/revision-topics'),
   };
 }

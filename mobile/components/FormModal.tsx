@@ -1,0 +1,67 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useFormState, type Control, type FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
+import type { Look } from '../config/looks';
+import { useTheme } from '../hooks/display';
+import AppModal from './AppModal';
+import Button from './Button';
+import Notice from './Notice';
+import TextLink from './TextLink';
+
+interface FormModalProps<Values extends FieldValues> {
+  title: string;
+  look: Look;
+  control: Control<Values>;
+  onSave: () => void;
+  onDelete?: () => void;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A dialog that adds or edits a record, and asks before it drops what was typed. */
+export default function FormModal<Values extends FieldValues>({
+  title,
+  look,
+  control,
+  onSave,
+  onDelete,
+  onClose,
+  children,
+}: FormModalProps<Values>): ReactElement {
+  const { red } = useTheme();
+  const [asking, setAsking] = useState(false);
+  const { isDirty } = useFormState({ control });
+  const dismiss = isDirty ? () => setAsking(true) : onClose;
+
+  return (
+    <AppModal title={title} look={look} onDismiss={dismiss}>
+      {children}
+      {asking && (
+        <Notice
+          hue="amber"
+          icon="alert-circle-outline"
+          title="Save your changes, or discard them?"
+        />
+      )}
+      <View className="flex-row flex-wrap gap-3">
+        {asking ? (
+          <Button label="Discard" kind="tinted" hue="red" onPress={onClose} className="grow" />
+        ) : (
+          <Button label="Cancel" kind="quiet" onPress={dismiss} className="grow" />
+        )}
+        <Button label="Save" onPress={onSave} className="grow-[3]" />
+      </View>
+      {onDelete && (
+        <TextLink
+          label="Delete"
+          color={red.text}
+          className="-my-2 self-center px-4"
+          onPress={() => {
+            onClose();
+            onDelete();
+          }}
+        />
+      )}
+    </AppModal>
+  );
+}

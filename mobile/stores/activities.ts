@@ -1,0 +1,84 @@
+import { lowestFirst } from '@fivefold/core/scoring';
+import type { Activity, ActivityEdit } from '@fivefold/core/shapes/activities';
+import { ascending, descending } from '@fivefold/core/sorting';
+import { derive } from './derive';
+import type { Records, RecordsState } from './records';
+import { tableIn, useRecords } from './useRecords';
+
+type ActivityState = ActivityEdit['state'];
+
+export interface ActivityEntry extends Activity {
+  state: ActivityState;
+  /** Whether the latest Report suggests it. */
+  suggested: boolean;
+}
+
+interface ActivityList {
+  /** With what the latest Report suggests first. */
+  entries: ActivityEntry[];
+  /** The best one to do now, starting from the lowest score. */
+  next: ActivityEntry | undefined;
+}
+
+export const countComplete = (entries: ActivityEntry[]): number =>
+  entries.filter(({ state }) => state === 'complete').length;
+
+const activityList = derive(
+  ['activities', 'activityProgress', 'reports'],
+  (activities, progress, reports): ActivityList => {
+    const [report] = descending([...reports.values()], ({ createdAt }) => createdAt);
+    const unordered = [...activities.values()].map((activity) => ({
+      ...activity,
+      state: progress.get(activity.id)?.state ?? 'notStarted',
+      suggested: report?.suggestions[activity.dimension].activityId === activity.id,
+    }));
+    const entries = ascending(unordered, ({ suggested, order }) => (suggested ? 0 : order));
+    const need = report ? lowestFirst(report.scores) : [];
+    const [next] = ascending(
+      entries.filter(({ state }) => state !== 'complete'),
+      ({ suggested, dimension }) => need.indexOf(dimension) + (suggested ? 0 : need.length),
+    );
+    return { entries, next };
+  },
+);
+
+export const useActivities = (): ActivityList => useRecords(activityList);
+
+export function responsesIn(state: RecordsState, activityId: string): string[] {
+  return tableIn(state, 'activityProgress').get(activityId)?.responses ?? [];
+}
+
+function stateIn(state: RecordsState, activityId: string): ActivityState | undefined {
+  return tableIn(state, 'activityProgress').get(activityId)?.state;
+}
+
+/** Undefined until the student has touched the activity. */
+export function useActivityState(activityId: string): ActivityState | undefined {
+  return useRecords((state) => stateIn(state, activityId));
+}
+
+function save(records: Records, id: string, responses: string[], complete: boolean): Promise<void> {
+  const unfinished = responses.some((text) => text.trim()) ? 'inProgress' : 'notStarted';
+  return records.edit('activityProgress', {
+    id,
+    responses,
+    state: complete ? 'complete' : unfinished,
+  });
+}
+
+export function writeReflection(
+  records: Records,
+  { id, prompts }: Activity,
+  index: number,
+  text: string,
+): Promise<void> {
+  const state = records.store.getState();
+  const responses = prompts.map((_, at) =>
+    at === index ? text : (responsesIn(state, id)[at] ?? ''),
+  );
+  return save(records, id, responses, stateIn(state, id) === 'complete');
+}
+
+export function setComplete(records: Records, id: string, complete: boolean): Promise<void> {
+  return save(records, id, responsesIn(records.store.getState(), id), complete);
+}
