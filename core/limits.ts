@@ -2,6 +2,7 @@
 export const MAX_LENGTH = {
   email: 254,
   password: 200,
+  code: 40,
   name: 120,
   taskTitle: 120,
   subject: 60,

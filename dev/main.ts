@@ -3,14 +3,16 @@ import { parseArgs } from 'node:util';
 import proxy from '@fastify/http-proxy';
 import { MINUTE } from '@fivefold/core/durations';
 import { buildServer } from '@fivefold/server/buildServer';
-import { openDatabase } from '@fivefold/server/database/connection';
-import { migrate } from '@fivefold/server/database/migrate';
+import { openMigrated } from '@fivefold/server/database/migrate';
+import { startWorker } from '@fivefold/server/jobs/worker';
 import { createLog } from '@fivefold/server/log';
+import type { Parts } from '@fivefold/server/parts';
 import { DEMO_PASSWORD, LOGINS } from './demo/logins';
 import { seedDemo } from './demo/seed';
 import { startExpo } from './expo';
 import { devDatabaseUrl } from './localPostgres';
 import { freePort, isAnswering } from './ports';
+import { startStandIns } from './standIns';
 
 async function main(): Promise<void> {
   const forPhone = parseArgs({ options: { phone: { type: 'boolean', default: false } } }).values
@@ -22,8 +24,7 @@ async function main(): Promise<void> {
     );
   }
 
-  const database = openDatabase(await devDatabaseUrl());
-  await migrate(database);
+  const database = await openMigrated(await devDatabaseUrl());
   await seedDemo(database.db);
 
   const expoPort = await freePort();
@@ -32,7 +33,21 @@ async function main(): Promise<void> {
   process.on('exit', () => expo.kill());
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit());
 
-  const server = buildServer({ ...database, clock: () => new Date(), log: createLog('warn') });
+  const publicUrl = new URL(`http://localhost:${port}`);
+  const standIns = await startStandIns(publicUrl);
+  const parts: Parts = {
+    ...database,
+    ...standIns.parts,
+    publicUrl,
+    clock: () => new Date(),
+    log: createLog('warn'),
+  };
+  // The stand-in providers listen on this computer alone, where a phone cannot reach them.
+  if (forPhone) parts.providers = {};
+  await startWorker(parts);
+
+  const server = buildServer(parts);
+  await server.register(standIns.routes);
   // The app and the API share one address, as they do in production.
   await server.register(proxy, {
     upstream: `http://localhost:${expoPort}`,
@@ -49,6 +64,7 @@ Fivefold is at http://localhost:${port} (the first visit takes a little while to
 Test logins, all with the password ${DEMO_PASSWORD}
 ${logins.join('\n')}
 
+Emailed codes appear here and at ${publicUrl}dev/mail
 Press Ctrl-C to stop.`);
 }
 

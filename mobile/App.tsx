@@ -8,6 +8,8 @@ import AppNavigator from './navigation/AppNavigator';
 import CrashScreen from './screens/auth/CrashScreen';
 import type { Api } from './services/api/Api';
 import { deviceStorage } from './services/deviceStorage';
+import type { PushService } from './services/push/PushService';
+import { stopPush } from './services/push/stopPush';
 import { tokenVault } from './services/tokenVault';
 import { onWake } from './services/wakeups';
 import { AppContext } from './stores/context';
@@ -16,15 +18,19 @@ import { createSession } from './stores/session';
 /** Everything outside the app's own code. An entry point hands these in. */
 interface AppParts {
   api: Api;
+  push: PushService;
 }
 
-export default function createApp({ api }: AppParts): ComponentType {
+export default function createApp({ api, push }: AppParts): ComponentType {
   const session = createSession(api, {
     storage: deviceStorage,
     vault: tokenVault,
     now: () => Date.now(),
   });
-  const stores = { api, session };
+  const stores = { api, push, session };
+  session.store.subscribe(({ name }) => {
+    if (name === 'signedOut') stopPush(push);
+  });
 
   return function App(): ReactElement {
     useEffect(() => session.launch(), []);

@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import createApp from './App';
 import { httpApi } from './services/api/httpApi';
+import { devicePush } from './services/push/devicePush';
 
 const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
 if (!serverUrl?.startsWith('https://')) {
@@ -9,4 +10,4 @@ if (!serverUrl?.startsWith('https://')) {
   );
 }
 
-registerRootComponent(createApp({ api: httpApi(new URL(serverUrl).origin) }));
+registerRootComponent(createApp({ api: httpApi(new URL(serverUrl).origin), push: devicePush }));

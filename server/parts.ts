@@ -1,6 +1,10 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
 import type { FastifyBaseLogger } from 'fastify';
+import type { Provider } from '@fivefold/core/shapes/auth';
 import type { Database } from './database/connection';
+import type { Mailer } from './mail/mailer';
+import type { PushSender } from './notifications/PushSender';
+import type { IdentityProvider } from './providers/identity';
 
 export type Clock = () => Date;
 
@@ -8,6 +12,10 @@ export type Clock = () => Date;
 export interface Parts extends Database {
   clock: Clock;
   log: FastifyBaseLogger;
+  publicUrl: URL;
+  mailer: Mailer;
+  push: PushSender;
+  providers: Partial<Record<Provider, IdentityProvider>>;
 }
 
 export type Routes = FastifyPluginAsyncTypebox<Parts>;

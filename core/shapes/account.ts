@@ -1,5 +1,5 @@
 import Type, { type Static } from 'typebox';
-import { Id, Instant, Nullable, FilledText } from './common';
+import { Id, Instant, Nullable } from './common';
 
 export const AuthMethod = Type.Enum(['microsoft', 'google', 'password']);
 export type AuthMethod = Static<typeof AuthMethod>;
@@ -37,7 +37,7 @@ export const StudentSettings = Type.Object({ notificationsEnabled: Type.Boolean(
 export type StudentSettings = Static<typeof StudentSettings>;
 
 export const DeviceToken = Type.Object({
-  token: FilledText(2000),
+  token: Type.String({ maxLength: 2000, pattern: '^[ -~]+$' }),
   platform: Type.Enum(['ios', 'android', 'web']),
 });
 export type DeviceToken = Static<typeof DeviceToken>;

@@ -25,6 +25,15 @@ export type SignedIn = Static<typeof SignedIn>;
 export const PasswordSignIn = Type.Object({ email: Email, password: TypedPassword });
 export type PasswordSignIn = Static<typeof PasswordSignIn>;
 
+export const ProviderStart = Type.Object({
+  challenge: Type.String({
+    pattern: '^[0-9a-f]{64}$',
+    description: 'SHA-256 of the verifier, in hex',
+  }),
+  returnTo: Type.String(),
+});
+export type ProviderStart = Static<typeof ProviderStart>;
+
 export const TicketSignIn = Type.Object({
   ticket: Type.String({ maxLength: 200 }),
   verifier: Type.String({ maxLength: 200 }),
@@ -35,7 +44,7 @@ export const CodeRequest = Type.Object({ email: Email });
 
 export const CodeSignIn = Type.Object({
   email: Email,
-  code: Type.String({ minLength: 1, maxLength: 40 }),
+  code: Type.String({ minLength: 1, maxLength: MAX_LENGTH.code }),
   password: NewPassword,
 });
 export type CodeSignIn = Static<typeof CodeSignIn>;

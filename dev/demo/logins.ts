@@ -6,3 +6,6 @@ export const LOGINS = {
   priya: { email: 'priya@harbour.example', about: 'her school has no open cycle' },
   sam: { email: 'sam@larkfield.example', about: 'on no roster' },
 };
+
+/** The tenant that the stand-in for Microsoft says everyone belongs to. */
+export const DEMO_TENANT = '5f5f5f5f-0000-4000-8000-000000000005';

@@ -4,16 +4,24 @@ import { submit } from '@fivefold/server/questionnaire/submit';
 import { addSchool, listSchools } from '@fivefold/server/schools/schools';
 import { seedAssignments } from './assignments';
 import { at, DEMO_TIME_ZONE } from './dates';
-import { LOGINS } from './logins';
+import { DEMO_TENANT, LOGINS } from './logins';
 import { addDemoStudent, answersScoring, giveDemoPassword } from './people';
 import { seedPlans } from './plans';
 
 const LARKFIELD = {
   slug: 'demo-larkfield',
   name: 'Larkfield High School',
+  googleDomain: 'larkfield.example',
+  microsoftTenant: DEMO_TENANT,
   timeZone: DEMO_TIME_ZONE,
 };
-const HARBOUR = { slug: 'demo-harbour', name: 'Harbour Academy', timeZone: DEMO_TIME_ZONE };
+const HARBOUR = {
+  slug: 'demo-harbour',
+  name: 'Harbour Academy',
+  googleDomain: 'harbour.example',
+  microsoftTenant: DEMO_TENANT,
+  timeZone: DEMO_TIME_ZONE,
+};
 
 const MAYAS_REPORTS = [
   { daysAgo: 200, scores: { V: 5, E: 6, S: 3, P: 4, A: 7 } },

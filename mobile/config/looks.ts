@@ -24,6 +24,7 @@ export const SECTION_LOOKS = {
   Planner: { hue: 'blue', icon: 'checkbox-marked' },
   Calendar: { hue: 'pink', icon: 'calendar-month' },
   Revision: { hue: 'cyan', icon: 'brain' },
+  Settings: { hue: 'amber', icon: 'cog' },
   Menu: { hue: 'amber', icon: 'view-grid' },
 } satisfies Record<string, Look>;
 
@@ -35,3 +36,4 @@ export const OFFLINE_LOOK: Look = { hue: 'amber', icon: 'cloud-off-outline' };
 export const PROBLEM_LOOK: Look = { hue: 'red', icon: 'alert-circle-outline' };
 export const HOMEWORK_LOOK: Look = { hue: 'green', icon: 'book-open-page-variant' };
 export const COMMENT_LOOK: Look = { hue: 'violet', icon: 'message-text' };
+export const PRIVACY_LOOK: Look = { hue: 'blue', icon: 'shield-check-outline' };

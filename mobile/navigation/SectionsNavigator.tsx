@@ -11,6 +11,7 @@ import MenuScreen from '../screens/menu/MenuScreen';
 import PlannerScreen from '../screens/planner/PlannerScreen';
 import ReportScreen from '../screens/report/ReportScreen';
 import RevisionScreen from '../screens/revision/RevisionScreen';
+import SettingsScreen from '../screens/settings/SettingsScreen';
 import Dock from './Dock';
 import { isDocked } from './dockLayout';
 import type { SectionParams } from './routes';
@@ -42,6 +43,7 @@ export default function SectionsNavigator(): ReactElement {
       <Tabs.Screen name="Planner" component={PlannerScreen} />
       <Tabs.Screen name="Calendar" component={CalendarScreen} />
       <Tabs.Screen name="Revision" component={RevisionScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
       <Tabs.Screen name="Menu" component={MenuScreen} />
     </Tabs.Navigator>
   );

@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import SetPasswordScreen from '../screens/auth/SetPasswordScreen';
 import SignInScreen from '../screens/auth/SignInScreen';
+import PrivacyScreen from '../screens/settings/PrivacyScreen';
 import { signedOutLinks } from './links';
 import type { SignedOutParams } from './routes';
 import ThemedNavigation from './ThemedNavigation';
@@ -12,6 +14,12 @@ export default function SignedOutNavigator(): ReactElement {
     <ThemedNavigation links={signedOutLinks}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="SignIn" component={SignInScreen} options={{ title: 'Sign in' }} />
+        <Stack.Screen
+          name="SetPassword"
+          component={SetPasswordScreen}
+          options={{ title: 'Set your password' }}
+        />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Navigator>
     </ThemedNavigation>
   );

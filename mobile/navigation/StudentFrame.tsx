@@ -6,6 +6,7 @@ import type { SectionName } from '../config/looks';
 import { useLayout } from '../hooks/display';
 import Editors from './Editors';
 import SideRail from './SideRail';
+import { useNotifications } from './useNotifications';
 
 /** The section that the rail marks while a screen is open above the sections. */
 const HOME_SECTION: Record<string, SectionName> = {
@@ -13,6 +14,8 @@ const HOME_SECTION: Record<string, SectionName> = {
   Activity: 'Activities',
   Homework: 'Assignments',
   Comment: 'Assignments',
+  ChangePassword: 'Settings',
+  Privacy: 'Settings',
 };
 
 interface StudentFrameProps {
@@ -22,6 +25,7 @@ interface StudentFrameProps {
 
 /** What surrounds every one of a student's screens. */
 export default function StudentFrame({ state, children }: StudentFrameProps): ReactElement {
+  useNotifications();
   const { wide } = useLayout();
   const top = state.routes[state.index];
   const section = top && (HOME_SECTION[top.name] ?? getFocusedRouteNameFromRoute(top));

@@ -4,6 +4,8 @@ import ActivityScreen from '../screens/activities/ActivityScreen';
 import CommentScreen from '../screens/assignments/CommentScreen';
 import HomeworkScreen from '../screens/homework/HomeworkScreen';
 import QuestionnaireScreen from '../screens/questionnaire/QuestionnaireScreen';
+import ChangePasswordScreen from '../screens/settings/ChangePasswordScreen';
+import PrivacyScreen from '../screens/settings/PrivacyScreen';
 import { studentLinks } from './links';
 import type { StudentParams } from './routes';
 import SectionsNavigator from './SectionsNavigator';
@@ -23,6 +25,12 @@ export default function StudentNavigator(): ReactElement {
         <Stack.Screen name="Activity" component={ActivityScreen} />
         <Stack.Screen name="Homework" component={HomeworkScreen} />
         <Stack.Screen name="Comment" component={CommentScreen} />
+        <Stack.Screen
+          name="ChangePassword"
+          component={ChangePasswordScreen}
+          options={{ title: 'Change password' }}
+        />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Navigator>
     </ThemedNavigation>
   );

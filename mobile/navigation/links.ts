@@ -13,7 +13,7 @@ export const signedOutLinks = (): LinkingOptions<SignedOutParams> => ({
   prefixes: [createURL('/')],
   config: {
     initialRouteName: 'SignIn',
-    screens: { SignIn: 'sign-in' },
+    screens: { SignIn: 'sign-in', SetPassword: 'sign-in/set-password', Privacy: 'privacy' },
   },
   getStateFromPath(path, config) {
     const state = getStateFromPath(path, config);
@@ -37,6 +37,8 @@ export const studentLinks = (): LinkingOptions<StudentParams> => ({
       Activity: 'activities/:id',
       Homework: 'homework/:id',
       Comment: 'comments/:id',
+      ChangePassword: 'settings/password',
+      Privacy: 'privacy',
     },
   },
   // A link that had to wait for sign-in opens once the student is in.

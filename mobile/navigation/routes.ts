@@ -9,6 +9,7 @@ export type SectionParams = {
   Planner: undefined;
   Calendar: undefined;
   Revision: undefined;
+  Settings: undefined;
   Menu: undefined;
 };
 
@@ -18,8 +19,12 @@ export type StudentParams = {
   Activity: { id: string };
   Homework: { id: string };
   Comment: { id: string };
+  ChangePassword: undefined;
+  Privacy: undefined;
 };
 
 export type SignedOutParams = {
   SignIn: undefined;
+  SetPassword: undefined;
+  Privacy: undefined;
 };

@@ -1,6 +1,7 @@
 import { clientsClaim } from 'workbox-core';
 import { createHandlerBoundToURL, precacheAndRoute } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
+import { openTapped, receivePush } from './push';
 
 declare const self: ServiceWorkerGlobalScope;
 
@@ -12,4 +13,9 @@ clientsClaim();
 precacheAndRoute(self.__WB_MANIFEST);
 registerRoute(
   new NavigationRoute(createHandlerBoundToURL('/index.html'), { denylist: [/^\/api\//] }),
+);
+
+self.addEventListener('push', (event) => event.waitUntil(receivePush(event.data?.json())));
+self.addEventListener('notificationclick', (event) =>
+  event.waitUntil(openTapped(event.notification)),
 );

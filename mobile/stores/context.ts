@@ -1,10 +1,12 @@
 import { createContext, use, type Context } from 'react';
 import type { Api } from '../services/api/Api';
+import type { PushService } from '../services/push/PushService';
 import type { Session } from './session';
 import type { Student } from './signedInSession';
 
 export interface AppStores {
   api: Api;
+  push: PushService;
   session: Session;
 }
 

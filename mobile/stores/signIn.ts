@@ -1,12 +1,12 @@
 import { create } from 'zustand';
-import type { PasswordSignIn, SignedIn } from '@fivefold/core/shapes/auth';
+import type { CodeSignIn, PasswordSignIn, SignedIn } from '@fivefold/core/shapes/auth';
 import { mayBeShared } from '../services/tokenVault';
 import type { AppStores } from './context';
 
 /** The "Keep me signed in" tick, which holds for every way of signing in. */
 export const useKeepSignedIn = create<boolean>(() => !mayBeShared);
 
-async function enter(
+export async function enter(
   { session }: AppStores,
   signedIn: SignedIn,
   kept = useKeepSignedIn.getState(),
@@ -18,4 +18,8 @@ async function enter(
 
 export async function signInWithPassword(app: AppStores, details: PasswordSignIn): Promise<void> {
   await enter(app, await app.api.signInWithPassword(details));
+}
+
+export async function signInWithCode(app: AppStores, details: CodeSignIn): Promise<void> {
+  await enter(app, await app.api.signInWithCode(details));
 }

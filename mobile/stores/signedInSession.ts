@@ -19,6 +19,10 @@ export interface Student {
   now: () => number;
   api: StudentApi;
   records: Records;
+  /** Whether the sign-in outlasts the browser. */
+  kept: boolean;
+  /** Takes in the profile that a change of settings gave back. */
+  adoptProfile(profile: StudentProfile): Promise<void>;
 }
 
 /** `unconfirmed`: the check cannot be reached, and the last one is too old to trust. */
@@ -91,8 +95,23 @@ export function signedInSession(
     const mine = (opening ??= openRecords({ accountId: profile.authUserId, api, storage, now }));
     const records = await mine;
     if (mine !== opening || dequal([student?.profile, student?.school], [profile, school])) return;
-    student = { profile, school, clock: schoolClock(school.utcOffsets), now, api, records };
+    student = {
+      profile,
+      school,
+      clock: schoolClock(school.utcOffsets),
+      now,
+      api,
+      records,
+      kept: saved.kept,
+      adoptProfile,
+    };
     show({ name: 'admitted', student });
+  }
+
+  async function adoptProfile(profile: StudentProfile): Promise<void> {
+    const access = lastAccess();
+    if (access) await remember({ check: { ...access, profile } });
+    await publish();
   }
 
   async function lockOut(reason: Lockout): Promise<void> {

@@ -1,6 +1,8 @@
+import { commentMessage } from '@fivefold/core/notifications';
 import { Refusal } from '@fivefold/core/refusals';
 import type { TeacherComment } from '@fivefold/core/shapes/assignments';
 import { atomically, type Queries } from '../database/connection';
+import { notify } from '../notifications/delivery';
 
 const notFound = (): Refusal => new Refusal('not_found', 'That comment could not be found.');
 
@@ -40,6 +42,7 @@ export function sendComment(
       .values({ ...comment, createdAt })
       .returning('id')
       .executeTakeFirstOrThrow();
+    await notify(tx, [comment.studentId], commentMessage({ id }));
     return id;
   });
 }

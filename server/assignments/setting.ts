@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
+import { homeworkMessage } from '@fivefold/core/notifications';
 import { Refusal } from '@fivefold/core/refusals';
 import { atomically, type Queries } from '../database/connection';
+import { notify } from '../notifications/delivery';
 
 export interface Question {
   prompt: string;
@@ -36,6 +38,7 @@ export function assignHomework(
     await sql`
       insert into homework_progress (set_id, student_id)
       select distinct ${id}::uuid, unnest(${studentIds}::uuid[])`.execute(tx);
+    await notify(tx, studentIds, homeworkMessage({ id, title: set.title }));
     return id;
   });
 }

@@ -1,9 +1,12 @@
+import type { Updateable } from 'kysely';
 import { DAY, HOUR } from '@fivefold/core/durations';
 import { normaliseEmail } from '@fivefold/core/email';
 import type { AccessDenial } from '@fivefold/core/refusals';
 import type { AuthMethod } from '@fivefold/core/shapes/account';
 import type { SignedIn } from '@fivefold/core/shapes/auth';
 import type { Database, Queries } from '../database/connection';
+import type { Tables } from '../database/tables';
+import { linkedAccount, type Claim } from '../providers/linking';
 import { findProfile } from '../students/profiles';
 import { digest, randomToken } from './secrets';
 
@@ -27,24 +30,31 @@ interface SignIn {
   email: string;
   accountId: string | null;
   authMethod: AuthMethod;
+  /** For a provider's user whom no roster matches yet. */
+  claim?: Claim;
 }
 
 export async function startSession(
   db: Queries,
-  { email, ...signIn }: SignIn,
+  { email, claim, ...signIn }: SignIn,
   now: Date,
 ): Promise<SignedIn> {
   const token = randomToken();
   await db
     .insertInto('sessions')
-    .values({ ...signIn, tokenHash: digest(token), expiresAt: expiryFrom(now) })
+    .values({
+      ...signIn,
+      claim: claim && JSON.stringify(claim),
+      tokenHash: digest(token),
+      expiresAt: expiryFrom(now),
+    })
     .execute();
   const profile = await findProfile(db, signIn.accountId, signIn.authMethod);
   return { token, profile, email: normaliseEmail(email), authUserId: signIn.accountId };
 }
 
 const FIND_SESSION = `
-  select sessions.auth_method as "authMethod",
+  select sessions.auth_method as "authMethod", sessions.claim,
     date_part('epoch', sessions.expires_at) * 1000 as "expiresAt",
     students.id, students.school_id as "schoolId", students.account_id as "accountId",
     case
@@ -61,6 +71,7 @@ const FIND_SESSION = `
 interface SessionRow extends Student {
   authMethod: AuthMethod;
   expiresAt: number;
+  claim: Claim | null;
   denial: AccessDenial | null;
 }
 
@@ -76,21 +87,32 @@ export async function resumeSession(
     values: [tokenHash],
   });
   if (!rows[0] || rows[0].expiresAt <= now.getTime()) return null;
-  const { authMethod, expiresAt, denial, id, schoolId, accountId } = rows[0];
+  const { authMethod, expiresAt, claim, denial, id, schoolId, accountId } = rows[0];
+
+  // The school may have added them since they signed in.
+  const matched = claim && (await linkedAccount(db, claim));
+  if (matched) {
+    await changeSession(db, tokenHash, { accountId: matched, claim: null });
+    return resumeSession({ db, pool }, tokenHash, now);
+  }
 
   // Renewed at most hourly, so that a read is not also a write.
   if (now.getTime() + LIFETIME - expiresAt > HOUR) {
-    await db
-      .updateTable('sessions')
-      .set({ expiresAt: expiryFrom(now) })
-      .where('tokenHash', '=', tokenHash)
-      .execute();
+    await changeSession(db, tokenHash, { expiresAt: expiryFrom(now) });
   }
   return { tokenHash, authMethod, access: denial ?? { id, schoolId, accountId } };
 }
 
 export async function endSession(db: Queries, tokenHash: string): Promise<void> {
   await db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+}
+
+async function changeSession(
+  db: Queries,
+  tokenHash: string,
+  change: Updateable<Tables['sessions']>,
+): Promise<void> {
+  await db.updateTable('sessions').set(change).where('tokenHash', '=', tokenHash).execute();
 }
 
 function expiryFrom(now: Date): Date {

@@ -1,6 +1,6 @@
 import type { ColumnType, Generated, JSONColumnType } from 'kysely';
 import type { ScalePoint } from '@fivefold/core/limits';
-import type { AuthMethod } from '@fivefold/core/shapes/account';
+import type { AuthMethod, DeviceToken } from '@fivefold/core/shapes/account';
 import type { ActivityEdit } from '@fivefold/core/shapes/activities';
 import type { Mark } from '@fivefold/core/shapes/assignments';
 import type { Report } from '@fivefold/core/shapes/questionnaire';
@@ -23,6 +23,8 @@ export interface Tables {
     name: string;
     timeZone: string;
     licenceActive: Generated<boolean>;
+    microsoftTenant: string | null;
+    googleDomain: string | null;
   };
   accounts: {
     id: Generated<string>;
@@ -48,7 +50,12 @@ export interface Tables {
     accountId: string | null;
     authMethod: AuthMethod;
     expiresAt: Time;
+    claim: JSONColumnType<object> | null;
   };
+  identities: { subjectHash: string; accountId: string; organisationHash: string };
+  handovers: { keyHash: string; content: JSONColumnType<object>; expiresAt: Time };
+  emailCodes: { codeHash: string; studentId: string; expiresAt: Time };
+  deviceTokens: DeviceToken & { id: Generated<string>; studentId: string; sessionHash: string };
   cycles: {
     id: Generated<string>;
     schoolId: string;

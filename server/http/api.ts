@@ -6,8 +6,11 @@ import { assignmentRoutes } from '../assignments/routes';
 import { guardRoutes } from '../auth/guard';
 import { authRoutes } from '../auth/routes';
 import { cycleRoutes } from '../cycles/routes';
+import { deletionRoutes } from '../deletion/routes';
+import { notificationRoutes } from '../notifications/routes';
 import type { Routes } from '../parts';
 import { planningRoutes } from '../planning/routes';
+import { providerRoutes } from '../providers/routes';
 import { questionnaireRoutes } from '../questionnaire/routes';
 import { reportRoutes } from '../reports/routes';
 import { studentRoutes } from '../students/routes';
@@ -16,7 +19,10 @@ import { healthRoutes } from './health';
 const FEATURES: Routes[] = [
   healthRoutes,
   authRoutes,
+  providerRoutes,
   studentRoutes,
+  notificationRoutes,
+  deletionRoutes,
   cycleRoutes,
   questionnaireRoutes,
   reportRoutes,

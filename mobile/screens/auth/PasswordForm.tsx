@@ -1,11 +1,9 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
 import { object } from 'yup';
-import Button from '../../components/Button';
 import Field from '../../components/Field';
-import ProblemNotice from '../../components/ProblemNotice';
+import Form from '../../components/Form';
 import { EMAIL_FIELD, PASSWORD_FIELD } from '../../config/fieldKinds';
 import { emailRule, passwordRule } from '../../config/formRules';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -24,7 +22,7 @@ export default function PasswordForm(): ReactElement {
   const signIn = useAttempt(handleSubmit((details) => signInWithPassword(app, details)));
 
   return (
-    <View role="form" className="gap-3">
+    <Form action={signIn} label="Sign in">
       <Field
         control={control}
         name="email"
@@ -41,8 +39,6 @@ export default function PasswordForm(): ReactElement {
         onSubmitEditing={() => signIn.run()}
       />
       <KeepSignedIn />
-      <ProblemNotice error={signIn.error} />
-      <Button label="Sign in" onward busy={signIn.busy} onPress={signIn.run} />
-    </View>
+    </Form>
   );
 }

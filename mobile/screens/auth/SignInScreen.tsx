@@ -1,3 +1,4 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -5,12 +6,17 @@ import AppText from '../../components/AppText';
 import Mark from '../../components/Mark';
 import Notice from '../../components/Notice';
 import Pill from '../../components/Pill';
+import TextLink from '../../components/TextLink';
 import { FLOATING_SHADOW } from '../../config/theme';
+import type { SignedOutParams } from '../../navigation/routes';
 import { useApp } from '../../stores/context';
 import PasswordForm from './PasswordForm';
+import ProviderButtons from './ProviderButtons';
 import WelcomeFrame from './WelcomeFrame';
 
-export default function SignInScreen(): ReactElement {
+export default function SignInScreen({
+  navigation,
+}: NativeStackScreenProps<SignedOutParams, 'SignIn'>): ReactElement {
   const ended = useStore(
     useApp().session.store,
     (stage) => stage.name === 'signedOut' && stage.ended,
@@ -37,7 +43,15 @@ export default function SignInScreen(): ReactElement {
           detail="Any work you hadn’t sent is safe, and will go once you do."
         />
       )}
+      <ProviderButtons />
       <PasswordForm />
+      <View className="-mt-2 flex-row flex-wrap justify-between gap-x-4">
+        <TextLink
+          label="First time, or forgot your password?"
+          onPress={() => navigation.navigate('SetPassword')}
+        />
+        <TextLink label="Privacy" onPress={() => navigation.navigate('Privacy')} />
+      </View>
     </WelcomeFrame>
   );
 }

@@ -4,8 +4,10 @@ import { firstName } from '@fivefold/core/names';
 import Avatar from '../../components/Avatar';
 import Columns from '../../components/Columns';
 import SectionScreen from '../../components/SectionScreen';
+import Tappable from '../../components/Tappable';
 import WhenLoaded from '../../components/WhenLoaded';
 import { useLayout } from '../../hooks/display';
+import { useGo } from '../../navigation/useGo';
 import { useStudent } from '../../stores/context';
 import { useTimely, useToday } from '../../stores/time';
 import SectionTiles from '../menu/SectionTiles';
@@ -22,6 +24,7 @@ function partOfDay(wallTime: string): string {
 
 export default function HubScreen(): ReactElement {
   const { profile, clock } = useStudent();
+  const go = useGo();
   const { wide } = useLayout();
   const today = useToday();
   const greeting = useTimely((now) => partOfDay(clock.wallTime(now)));
@@ -31,7 +34,14 @@ export default function HubScreen(): ReactElement {
       section="Hub"
       eyebrow={longDate(today)}
       title={`${greeting}, ${firstName(profile.displayName)}`}
-      trailing={<Avatar name={profile.displayName} />}
+      trailing={
+        <Tappable
+          aria-label="Your account"
+          onPress={() => go.to('Settings')}
+          className="rounded-card">
+          <Avatar name={profile.displayName} />
+        </Tappable>
+      }
       needs={['cycles', 'reports']}>
       <Columns>
         <CycleCard />

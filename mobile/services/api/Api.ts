@@ -1,12 +1,27 @@
 import type { AccessDenial } from '@fivefold/core/refusals';
-import type { Access } from '@fivefold/core/shapes/account';
+import type {
+  Access,
+  DeviceToken,
+  PushSetup,
+  StudentProfile,
+  StudentSettings,
+} from '@fivefold/core/shapes/account';
 import type { Activities, ActivityEdit, ActivityProgress } from '@fivefold/core/shapes/activities';
 import type {
   Assignments,
   HomeworkAnswers,
   HomeworkProgress,
 } from '@fivefold/core/shapes/assignments';
-import type { PasswordSignIn, SignedIn } from '@fivefold/core/shapes/auth';
+import type {
+  CodeSignIn,
+  PasswordChange,
+  PasswordSignIn,
+  Provider,
+  Providers,
+  ProviderStart,
+  SignedIn,
+  TicketSignIn,
+} from '@fivefold/core/shapes/auth';
 import type { TaskEdit, Tombstone, TopicEdit } from '@fivefold/core/shapes/planning';
 import type {
   Cycle,
@@ -25,6 +40,11 @@ export type Lockout = AccessDenial | 'no_session';
 /** The server as the app sees it. A call fails with a `Refusal` or with `Unreachable`. */
 export interface Api {
   signInWithPassword(details: PasswordSignIn): Promise<SignedIn>;
+  requestCode(email: string): Promise<void>;
+  signInWithCode(details: CodeSignIn): Promise<SignedIn>;
+  providers(): Promise<Providers>;
+  providerStartUrl(provider: Provider, start: ProviderStart): string;
+  signInWithTicket(provider: Provider, details: TicketSignIn): Promise<SignedIn>;
   /** Calls tied to one token, so that none can ever go out as the next student to sign in. */
   forSession(token: string, onLockout: (reason: Lockout) => void): StudentApi;
 }
@@ -32,6 +52,12 @@ export interface Api {
 export interface StudentApi {
   access(): Promise<Access>;
   signOut(): Promise<void>;
+  changePassword(change: PasswordChange): Promise<void>;
+  saveSettings(settings: StudentSettings): Promise<StudentProfile>;
+  pushSetup(): Promise<PushSetup>;
+  registerDevice(device: DeviceToken): Promise<void>;
+  requestDeletion(): Promise<StudentProfile>;
+  cancelDeletion(): Promise<StudentProfile>;
 
   cycles(): Promise<Cycle[]>;
   draft(cycleId: string): Promise<Draft>;

@@ -3,9 +3,15 @@ import { httpClient, type HttpClient } from './httpClient';
 
 export function httpApi(serverUrl: string): Api {
   const baseUrl = `${serverUrl}/api`;
-  const { send } = httpClient(baseUrl);
+  const { get, send } = httpClient(baseUrl);
   return {
     signInWithPassword: (details) => send('post', '/auth/password', details),
+    requestCode: (email) => send('post', '/auth/code', { email }),
+    signInWithCode: (details) => send('post', '/auth/set-password', details),
+    providers: () => get('/auth/providers'),
+    providerStartUrl: (provider, start) =>
+      `${baseUrl}/auth/${provider}/start?${new URLSearchParams(start)}`,
+    signInWithTicket: (provider, details) => send('post', `/auth/${provider}`, details),
     forSession: (token, onLockout) => studentApi(httpClient(baseUrl, { token, onLockout })),
   };
 }
@@ -22,6 +28,12 @@ function studentApi({ get, send }: HttpClient): StudentApi {
   return {
     access: () => get('/me/access'),
     signOut: () => send('post', '/auth/logout'),
+    changePassword: (change) => send('post', '/auth/change-password', change),
+    saveSettings: (settings) => send('put', '/me/settings', settings),
+    pushSetup: () => get('/push'),
+    registerDevice: (device) => send('post', '/me/device-tokens', device),
+    requestDeletion: () => send('post', '/me/deletion-request'),
+    cancelDeletion: () => send('delete', '/me/deletion-request'),
 
     cycles: () => get('/cycles'),
     draft: (cycleId) => get(`/questionnaire/draft?cycleId=${cycleId}`),
