@@ -25,3 +25,18 @@ export async function schoolsCycle(
   if (!cycle) throw new Refusal('not_found', 'That cycle could not be found');
   return cycle;
 }
+
+export async function cycleByNumber(
+  db: Queries,
+  schoolId: string,
+  typed: string,
+): Promise<Omit<Cycle, 'state'>> {
+  return db
+    .selectFrom('cycles')
+    .selectAll()
+    .where('schoolId', '=', schoolId)
+    .where((eb) => eb(eb.cast('number', 'text'), '=', typed))
+    .executeTakeFirstOrThrow(
+      () => new Refusal('not_found', `This school has no cycle ${typed}. See "cycle list".`),
+    );
+}

@@ -14,6 +14,7 @@ import { providerRoutes } from '../providers/routes';
 import { questionnaireRoutes } from '../questionnaire/routes';
 import { reportRoutes } from '../reports/routes';
 import { studentRoutes } from '../students/routes';
+import { describeApi } from './describeApi';
 import { healthRoutes } from './health';
 
 const FEATURES: Routes[] = [
@@ -43,6 +44,7 @@ export const apiRoutes: Routes = async (api, parts) => {
   await api.register(etag, { weak: true });
   await api.register(compress, { threshold: 4096, globalDecompression: false });
 
+  await describeApi(api);
   for (const routes of FEATURES) await api.register(routes, parts);
   api.all('/*', { config: { openTo: 'anyone' } }, () => {
     throw new Refusal('not_found');

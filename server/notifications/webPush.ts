@@ -24,7 +24,12 @@ function requestFor(token: string, payload: string, vapidDetails: VapidDetails):
       vapidDetails,
       TTL: KEEP_FOR_SECONDS,
     });
-    return new Request(endpoint, { method, headers, body: new Uint8Array(body), redirect: 'error' });
+    return new Request(endpoint, {
+      method,
+      headers,
+      body: new Uint8Array(body),
+      redirect: 'error',
+    });
   } catch {
     return null;
   }

@@ -47,3 +47,13 @@ export async function describeSchool(db: Queries, id: string, now: Date): Promis
     .executeTakeFirstOrThrow();
   return { ...school, utcOffsets: utcOffsets(school.timeZone, now) };
 }
+
+export function schoolBySlug(db: Queries, slug: string): Promise<SchoolRow> {
+  return db
+    .selectFrom('schools')
+    .selectAll()
+    .where('slug', '=', slug)
+    .executeTakeFirstOrThrow(
+      () => new Refusal('not_found', `There is no school called "${slug}". See "school list".`),
+    );
+}

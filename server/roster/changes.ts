@@ -1,0 +1,50 @@
+import type { RosterEntry } from './enrol';
+
+export interface RosterLine extends Omit<RosterEntry, 'yearGroup'> {
+  /** Undefined leaves a student's year as it is. */
+  yearGroup: string | null | undefined;
+  /** Its row, where it came from a file. */
+  row?: number;
+}
+
+export interface KnownStudent extends RosterEntry {
+  schoolId: string;
+  rostered: boolean;
+}
+
+export type Change = 'added' | 'restored' | 'changed' | 'unchanged';
+
+const nameWords = (name: string): string[] =>
+  name
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/\p{M}/gu, '')
+    .match(/[\p{L}\d]+/gu) ?? [];
+
+/** Why the line may not be taken, where it would hand one child's work to another. */
+export function objectionTo(
+  { email, displayName }: RosterLine,
+  known: KnownStudent,
+  schoolId: string,
+  mayRename: boolean,
+): string | null {
+  if (known.schoolId !== schoolId) return `${email} is on another school’s roster.`;
+  const [before, after] = [nameWords(known.displayName), nameWords(displayName)];
+  const remedy = 'If this is a new student, first use "roster erase" on the old one.';
+
+  if (!known.rostered && before.join() !== after.join()) {
+    return `${email} belongs to a leaver, ${known.displayName}, not to ${displayName}. ${remedy} If it is the same student, put them back under their old name first.`;
+  }
+  if (!mayRename && before.length > 0 && !after.some((word) => before.includes(word))) {
+    return `${email} belongs to ${known.displayName}, not to ${displayName}. ${remedy} If it is the same student, rename them with "roster add".`;
+  }
+  return null;
+}
+
+export function changeFor(entry: RosterEntry, known: KnownStudent | undefined): Change {
+  if (!known) return 'added';
+  if (!known.rostered) return 'restored';
+  return known.displayName === entry.displayName && known.yearGroup === entry.yearGroup
+    ? 'unchanged'
+    : 'changed';
+}
