@@ -48,6 +48,8 @@ async function main(): Promise<void> {
   // Requests and jobs under way are finished first. npm passes on a signal that the terminal also sends.
   let stopping: Promise<void> | undefined;
   const stop = (): void => {
+    // A connection that was busy would otherwise be kept alive for over a minute.
+    setInterval(() => server.server.closeIdleConnections(), 100).unref();
     stopping ??= Promise.all([server.close(), worker.stop()]).then(() => parts.pool.end());
   };
   process.on('SIGINT', stop).on('SIGTERM', stop);

@@ -107,7 +107,7 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
   return {
     databaseUrl: set.DATABASE_URL,
     // TLS ends at a proxy, so by default nothing beyond this computer reaches the plain port.
-    host: env.LISTEN_HOST || 'localhost',
+    host: env.LISTEN_HOST || '127.0.0.1',
     port: Number(set.PORT),
     publicUrl: new URL(set.PUBLIC_URL),
     smtpUrl: new URL(set.SMTP_URL),

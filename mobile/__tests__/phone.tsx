@@ -4,6 +4,7 @@ import { LOGIN, memoryApi } from '@fivefold/test/memoryApi';
 import createApp from '../App';
 // Loaded here, so that no test waits for it to compile.
 import '../navigation/SignedInApp';
+import { devicePush } from '../services/push/devicePush';
 
 configure({ asyncUtilTimeout: 15_000 });
 
@@ -22,7 +23,7 @@ export async function installApp() {
   await AsyncStorage.clear();
   const { api, data } = memoryApi();
   async function launch() {
-    const App = createApp({ api });
+    const App = createApp({ api, push: devicePush });
     render(<App />);
     await act(async () => undefined);
   }

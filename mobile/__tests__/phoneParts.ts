@@ -26,3 +26,23 @@ jest.mock('expo-linking', () => ({
 }));
 jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => undefined) }));
 jest.mock('../global.css', () => ({}));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+
+jest.mock('expo-notifications', () => {
+  const subscribe = () => ({ remove() {} });
+  return {
+    AndroidImportance: {},
+    setNotificationHandler: jest.fn(),
+    setNotificationChannelAsync: jest.fn(),
+    getPermissionsAsync: jest.fn(async () => ({ granted: false })),
+    requestPermissionsAsync: jest.fn(),
+    scheduleNotificationAsync: jest.fn(),
+    getDevicePushTokenAsync: async () => ({ data: 'device-token' }),
+    unregisterForNotificationsAsync: jest.fn(async () => undefined),
+    getLastNotificationResponse: jest.fn(),
+    clearLastNotificationResponse: jest.fn(),
+    addNotificationReceivedListener: subscribe,
+    addNotificationResponseReceivedListener: subscribe,
+  };
+});

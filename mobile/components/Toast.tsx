@@ -1,30 +1,54 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
+import { View } from 'react-native';
 import { SECOND } from '@fivefold/core/durations';
-import { hideToast, useToast } from '../stores/toast';
+import { FLOATING_SHADOW, inverseOf } from '../config/theme';
+import { useTheme } from '../hooks/display';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useDockClearance } from '../navigation/dockLayout';
+import { hideToast, useToast, type ToastContent } from '../stores/toast';
+import AppText from './AppText';
+import TextLink from './TextLink';
 
-const styles = StyleSheet.create({
-  // Above the dock and the floating button.
-  wrapper: { bottom: 84, maxWidth: 460, alignSelf: 'center', paddingHorizontal: 12 },
-});
-
-export default function Toast(): ReactElement | null {
-  const { toast } = useToast();
-  // One student's message is never left for the next.
-  useEffect(() => hideToast, []);
+// Paper's Snackbar insists on the native animation driver, which browsers lack and warn about.
+function Bar({ message, action }: ToastContent): ReactElement {
+  const inverse = inverseOf(useTheme());
+  useAnnouncement(message);
+  useEffect(() => {
+    const timer = setTimeout(hideToast, (action ? 10 : 3) * SECOND);
+    return () => clearTimeout(timer);
+  }, [message, action]);
 
   return (
-    toast && (
-      <Snackbar
-        key={toast.id}
-        visible
-        duration={(toast.action ? 8 : 3) * SECOND}
-        action={toast.action}
-        onDismiss={hideToast}
-        wrapperStyle={styles.wrapper}>
-        {toast.message}
-      </Snackbar>
-    )
+    <View
+      className="min-h-13 flex-row items-center gap-2 rounded-2xl bg-ink py-1 pl-4 pr-1"
+      style={{ boxShadow: FLOATING_SHADOW }}>
+      <AppText variant="strong" color={inverse.ink} className="flex-1">
+        {message}
+      </AppText>
+      {action && (
+        <TextLink
+          label={action.label}
+          color={inverse.amber.text}
+          className="px-3"
+          onPress={() => {
+            hideToast();
+            action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+/** A short message above the dock. One with no action lets taps through. */
+export default function Toast(): ReactElement {
+  const { toast } = useToast();
+  return (
+    <View
+      role="status"
+      className="absolute w-[90%] max-w-[440px] self-center"
+      style={{ bottom: useDockClearance() - 12, pointerEvents: toast?.action ? 'auto' : 'none' }}>
+      {toast && <Bar {...toast} />}
+    </View>
   );
 }

@@ -81,6 +81,9 @@ function themeFor(scheme: Scheme): Theme {
 
 export const THEMES: Record<Scheme, Theme> = { light: themeFor('light'), dark: themeFor('dark') };
 
+/** The colours to use on a ground of ink. */
+export const inverseOf = ({ scheme }: Theme): Theme => THEMES[scheme === 'dark' ? 'light' : 'dark'];
+
 export const FONTS = {
   medium: 'FigtreeMedium',
   bold: 'FigtreeBold',

@@ -1,8 +1,8 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { SECTION_NAMES, type SectionName } from '../config/looks';
-import { keepWantedPath, takeWantedPath } from '../services/wantedPath';
 import type { SignedOutParams, StudentParams } from './routes';
+import { keepWantedPath, takeWantedPath } from './wantedPath';
 
 export const sectionPath = (section: SectionName): string =>
   section === 'Hub' ? '' : section.toLowerCase();
@@ -22,7 +22,7 @@ export const signedOutLinks = (): LinkingOptions<SignedOutParams> => ({
   },
 });
 
-export const studentLinks = (): LinkingOptions<StudentParams> => ({
+export const studentLinks = (wanted: string = takeWantedPath()): LinkingOptions<StudentParams> => ({
   prefixes: [createURL('/')],
   config: {
     initialRouteName: 'Sections',
@@ -43,5 +43,5 @@ export const studentLinks = (): LinkingOptions<StudentParams> => ({
   },
   // A link that had to wait for sign-in opens once the student is in.
   getStateFromPath: (path, config) =>
-    getStateFromPath(SIGN_IN_PATH.test(path) ? takeWantedPath() : path, config),
+    getStateFromPath(SIGN_IN_PATH.test(path) ? wanted : path, config),
 });

@@ -1,17 +1,14 @@
 import { create } from 'zustand';
 
-interface Toast {
-  id: number;
+export interface ToastContent {
   message: string;
   action?: { label: string; onPress: () => void };
 }
 
-export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
+export const useToast = create<{ toast: ToastContent | null }>(() => ({ toast: null }));
 
-let shown = 0;
-
-export function showToast(message: string, action?: Toast['action']): void {
-  useToast.setState({ toast: { id: ++shown, message, action } });
+export function showToast(message: string, action?: ToastContent['action']): void {
+  useToast.setState({ toast: { message, action } });
 }
 
 export function hideToast(): void {

@@ -5,6 +5,8 @@ import { EMAIL_PATTERN, normaliseEmail } from '@fivefold/core/email';
 import { MAX_LENGTH } from '@fivefold/core/limits';
 import { storableText } from '@fivefold/core/text';
 
+const LAST_YEAR = 14;
+
 type Reader<T = string> = (typed: string) => T;
 
 function refuse(words: string): never {
@@ -54,7 +56,10 @@ export function email(typed: string): string {
     : refuse(`${quoted(typed)} is not an email address.`);
 }
 
-const oneLine = (typed: string): string => typed.normalize('NFC').replace(/[\s\p{Cc}]+/gu, ' ');
+function oneLine(typed: string): string {
+  if (/#(N\/A|[A-Z/0]{3,7}[!?])/.test(typed)) refuse(`${quoted(typed)} holds a spreadsheet error.`);
+  return typed.normalize('NFC').replace(/[\s\p{Cc}]+/gu, ' ');
+}
 
 export function name(typed: string): string {
   if (typed.includes('\ufffd'))
@@ -65,8 +70,9 @@ export function name(typed: string): string {
 /** "7", "07", "Y7" and "year 7" are all Year 7. Other names stay as they are. */
 export function yearGroup(typed: string): string {
   const value = text('year group', MAX_LENGTH.name)(oneLine(typed));
-  const number = /^(?:year|yr\.?|y)? ?0?(\d{1,2})(?:[.,]0+)?$/i.exec(value)?.[1];
-  return number ? `Year ${number}` : value;
+  const digits = /^(?:year|yr\.?|y)? ?(\d.*)$/i.exec(value.normalize('NFKC'))?.[1];
+  const number = Number(digits?.replace(',', '.'));
+  return Number.isInteger(number) && number <= LAST_YEAR ? `Year ${number}` : value;
 }
 
 export function timeZone(typed: string): string {

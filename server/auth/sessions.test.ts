@@ -1,3 +1,4 @@
+import { hash } from '@node-rs/argon2';
 import { expect, test } from 'vitest';
 import { DAY } from '@fivefold/core/durations';
 import { giveDemoPassword } from '@fivefold/dev/demo/people';
@@ -85,4 +86,34 @@ test('tokens and passwords are stored hashed, and logs hold no secret or address
   expect(rows[0].password_hash).toMatch(/^\$argon2id\$v=19\$m=19456,t=2,p=1\$/);
   const kept = JSON.stringify([rows, world.logLines]);
   for (const secret of [maya.token, PASSWORD, maya.email]) expect(kept).not.toContain(secret);
+});
+
+test('1,100 students signing in from one address are all let in', async () => {
+  const { id: schoolId } = await world.addSchool();
+  const roster = Array.from({ length: 1100 }, (_, n) => ({
+    email: `pupil${n}@big.example`,
+    displayName: `Pupil ${n}`,
+    yearGroup: null,
+  }));
+  const students = await enrol(world.db, schoolId, roster);
+  // A cheap hash, because this is about the limits and not about Argon2.
+  const passwordHash = await hash(PASSWORD, { memoryCost: 8, timeCost: 1 });
+  await world.db
+    .updateTable('accounts')
+    .set({ passwordHash })
+    .where(
+      'id',
+      'in',
+      students.map(({ accountId }) => accountId),
+    )
+    .execute();
+
+  const statuses = [];
+  while (roster.length > 0)
+    statuses.push(
+      ...(await Promise.all(
+        roster.splice(0, 100).map(async ({ email }) => (await signIn(email)).status),
+      )),
+    );
+  expect(statuses).toEqual(Array(1100).fill(200));
 });

@@ -53,7 +53,7 @@ export async function startSession(
   return { token, profile, email: normaliseEmail(email), authUserId: signIn.accountId };
 }
 
-const FIND_SESSION = `
+export const FIND_SESSION = `
   select sessions.auth_method as "authMethod", sessions.claim,
     date_part('epoch', sessions.expires_at) * 1000 as "expiresAt",
     students.id, students.school_id as "schoolId", students.account_id as "accountId",

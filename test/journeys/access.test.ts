@@ -99,7 +99,7 @@ test('work left unsent by an ended session waits for that student, unseen by the
   await sees(page, 'Please sign in again');
 
   await typeSignIn(page, noah.email, PASSWORD);
-  await sees(page, 'Before you start');
+  await sees(page, '0/30');
   expect(await storedOn(page)).not.toContain('Maya');
   expect(
     (await noah.call('GET', `/questionnaire/draft?cycleId=${maya.cycle.id}`)).body.response,

@@ -4,6 +4,8 @@ import { DAY } from '@fivefold/core/durations';
 import { Refusal } from '@fivefold/core/refusals';
 import { scoreAnswers } from '@fivefold/core/scoring';
 import { Unreachable } from '@fivefold/mobile/services/api/Api';
+import { isCorrect } from '@fivefold/server/assignments/marking';
+import { ACTIVITIES } from '@fivefold/server/programme/activities/index';
 import { coachingFor } from '@fivefold/server/programme/coaching';
 import { STATEMENTS } from '@fivefold/server/programme/statements';
 
@@ -22,6 +24,7 @@ export function memoryApi() {
   };
   const data = {
     online: true,
+    gateway: false,
     profile: {
       id: 'maya',
       authUserId: 'account',
@@ -40,7 +43,45 @@ export function memoryApi() {
     },
     response: { cycleId: cycle.id, answers: {}, answeredAt: {}, state: 'draft' },
     reports: [],
+    progress: {},
+    marks: {},
+    comments: [
+      {
+        id: 'comment',
+        authorRole: 'Form tutor',
+        body: 'Well done.',
+        createdAt: at(),
+        readAt: null,
+      },
+    ],
+    seenAt: null,
+    tasks: {},
+    topics: {},
+    devices: [],
   };
+
+  const set = {
+    id: 'set',
+    title: 'Sums',
+    items: [{ id: '1', prompt: 'What is 2 + 2?' }],
+    dueAt: at(DAY),
+    xpPerItem: 10,
+    assignedAt: at(),
+  };
+  function homeworkProgress() {
+    const correctCount = Number(data.marks[1]?.correct ?? 0);
+    return {
+      setId: set.id,
+      marks: data.marks,
+      correctCount,
+      xpEarned: correctCount * set.xpPerItem,
+      state: data.marks[1] ? 'done' : 'assigned',
+    };
+  }
+  const listOf = (records) => ({
+    list: () => Object.values(records).filter(({ deleted }) => !deleted),
+    save: (row) => (records[row.id] = row),
+  });
 
   const calls = {
     access: () => ({ profile: data.profile, school: data.school, serverTime: at() }),
@@ -71,6 +112,24 @@ export function memoryApi() {
       return data.reports[0];
     },
     reports: () => data.reports,
+    activities: () => ({ activities: ACTIVITIES, progress: Object.values(data.progress) }),
+    saveActivity: (activityId, edit) => (data.progress[activityId] = { ...edit, activityId }),
+    assignments: () => ({
+      homework: [{ set, progress: homeworkProgress() }],
+      comments: data.comments,
+      seenAt: data.seenAt,
+    }),
+    markSeen: (seenAt) => (data.seenAt = seenAt),
+    markRead: (id) => (data.comments.find((comment) => comment.id === id).readAt = at()),
+    answerHomework(_setId, { answers }) {
+      data.marks[1] ??= { given: answers[1], correct: isCorrect(answers[1], '4'), answer: '4' };
+      return homeworkProgress();
+    },
+    tasks: listOf(data.tasks),
+    topics: listOf(data.topics),
+    saveSettings: (settings) => Object.assign(data.profile, settings),
+    pushSetup: () => ({ webPushKey: null, phones: data.gateway }),
+    registerDevice: (device) => data.devices.push(device),
   };
 
   const overNetwork =
@@ -80,23 +139,26 @@ export function memoryApi() {
       return JSON.parse(JSON.stringify(answer(...args) ?? null));
     };
 
+  function guarded(answer, onLockout) {
+    if (typeof answer === 'object') {
+      return Object.fromEntries(
+        Object.entries(answer).map(([name, inner]) => [name, guarded(inner, onLockout)]),
+      );
+    }
+    return overNetwork((...args) => {
+      if (data.profile.rostered) return answer(...args);
+      onLockout('not_rostered');
+      throw new Refusal('not_rostered');
+    });
+  }
+
   const api = {
     signInWithPassword: overNetwork(({ email, password }) => {
       if (email !== LOGIN.email || password !== LOGIN.password)
         throw new Refusal('wrong_credentials');
       return { token: 'token', email, authUserId: 'account', profile: data.profile };
     }),
-    forSession: (_token, onLockout) =>
-      Object.fromEntries(
-        Object.entries(calls).map(([name, answer]) => [
-          name,
-          overNetwork((...args) => {
-            if (data.profile.rostered) return answer(...args);
-            onLockout('not_rostered');
-            throw new Refusal('not_rostered');
-          }),
-        ]),
-      ),
+    forSession: (_token, onLockout) => guarded(calls, onLockout),
   };
   return { api, data };
 }

@@ -5,7 +5,7 @@ import type { Day } from '@fivefold/core/schoolClock';
 import { plural } from '@fivefold/core/text';
 import AppText from '../../components/AppText';
 import Tappable from '../../components/Tappable';
-import { THEMES } from '../../config/theme';
+import { inverseOf } from '../../config/theme';
 import { useTheme } from '../../hooks/display';
 
 /** Tasks and homework differ in shape as well as colour. */
@@ -35,8 +35,7 @@ export default memo(function MonthDay({
   onSelect,
 }: MonthDayProps): ReactElement {
   const theme = useTheme();
-  // The selected day is filled with ink, so its marks take the other scheme's colours.
-  const marks = selected ? THEMES[theme.scheme === 'dark' ? 'light' : 'dark'] : theme;
+  const marks = selected ? inverseOf(theme) : theme;
   const label = [
     longDate(day),
     isToday && 'today',

@@ -1,0 +1,29 @@
+import { expect, test } from 'vitest';
+import { startWorld } from '@fivefold/test/world';
+import { LOGINS } from './logins';
+import { seedDemo } from './seed';
+
+const world = await startWorld();
+
+test('the demo is seeded once, gives each login its story, and stays out of a real school’s database', async () => {
+  await seedDemo(world.db);
+  await seedDemo(world.db);
+
+  const stories = Object.values(LOGINS).map(async ({ email }) => {
+    const { call } = await world.signIn(email);
+    const [reports, current] = [
+      await call('GET', '/reports'),
+      await call('GET', '/cycles/current'),
+    ];
+    return reports.body.code ?? [reports.body.length, current.body.cycle?.state];
+  });
+  expect(await Promise.all(stories)).toEqual([
+    [2, 'open'],
+    [0, 'open'],
+    [0, undefined],
+    'not_rostered',
+  ]);
+
+  await world.addSchool({ name: 'Oak Academy' });
+  await expect(seedDemo(world.db)).rejects.toThrow('real school (Oak Academy)');
+});
