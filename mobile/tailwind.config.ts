@@ -1,6 +1,6 @@
 import type { Config } from 'tailwindcss';
 import plugin from 'tailwindcss/plugin';
-import { NEUTRALS, WHITE, type Scheme } from './config/theme';
+import { FONTS, NEUTRALS, WHITE, type Scheme } from './config/theme';
 
 const variables = (scheme: Scheme): Record<string, string> =>
   Object.fromEntries(Object.entries(NEUTRALS[scheme]).map(([name, hex]) => [`--${name}`, hex]));
@@ -11,10 +11,19 @@ const neutrals = Object.keys(NEUTRALS.light).map((name) => [name, `var(--${name}
 const spacing = Array.from({ length: 193 }, (_, half) => [half / 2, `${half * 2}px`]);
 
 export default {
-  content: { relative: true, files: ['./{components,navigation,screens}/**/*.tsx'] },
+  content: {
+    relative: true,
+    files: ['./{components,navigation,screens}/**/*.tsx', './config/typography.ts'],
+  },
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset ships no module types
   presets: [require('nativewind/preset')],
+  // Each weight is a font of its own, so font-bold names a family.
+  corePlugins: { fontWeight: false },
+  future: { hoverOnlyWhenSupported: true },
   theme: {
+    fontFamily: Object.fromEntries(
+      Object.entries(FONTS).map(([weight, name]) => [weight, [name, 'system-ui', 'sans-serif']]),
+    ),
     colors: { ...Object.fromEntries(neutrals), white: WHITE, transparent: 'transparent' },
     spacing: { px: '1px', ...Object.fromEntries(spacing) },
     borderRadius: {

@@ -69,7 +69,7 @@ test('homework is marked and earns XP', async () => {
 
 async function turnNotificationsOn(granted) {
   Notifications.requestPermissionsAsync.mockResolvedValue({ granted });
-  const toggle = await screen.findByRole('switch');
+  const toggle = await screen.findByLabelText('Allow notifications');
   await act(async () => toggle.props.onChange({ nativeEvent: { value: true } }));
 }
 

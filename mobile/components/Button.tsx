@@ -61,7 +61,7 @@ export default function Button({
     <Tappable
       aria-busy={busy}
       className={`flex-row items-center justify-center gap-2 rounded-card px-4 py-2 ${frame} ${className}`}
-      style={{ backgroundColor: ground }}
+      ground={ground}
       {...rest}>
       {!ground && <Gradient hue={hue} glow className="absolute inset-0 rounded-card" />}
       {busy ? (

@@ -1,5 +1,4 @@
 import { useState, type ReactElement, type SyntheticEvent } from 'react';
-import { FONTS } from '../config/theme';
 import type { DayPickerProps } from './DayField';
 import FieldFrame from './FieldFrame';
 
@@ -37,8 +36,7 @@ export default function DayPicker({
           setFocused(false);
           report(event);
         }}
-        className="min-h-7 w-full min-w-0 bg-transparent pr-2 text-[1rem] text-ink"
-        style={{ fontFamily: FONTS.medium }}
+        className="min-h-7 w-full min-w-0 bg-transparent pr-2 font-medium text-[1rem] text-ink"
       />
     </FieldFrame>
   );

@@ -9,7 +9,6 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { storableText } from '@fivefold/core/text';
 import type { IconName } from '../config/icons';
 import { useTheme } from '../hooks/display';
-import { faces } from './AppText';
 import FieldFrame from './FieldFrame';
 import IconButton from './IconButton';
 
@@ -82,8 +81,7 @@ export default function Field<Values extends FieldValues>({
         cursorColor={theme.amber.text}
         textAlignVertical={input.multiline ? 'top' : undefined}
         // A one-line input reaches up behind its label, so that the whole height takes a tap.
-        className={`px-0 text-[1rem] text-ink web:placeholder:text-muted ${input.multiline ? 'min-h-24 py-1.5 leading-[1.4] web:[field-sizing:content]' : '-mb-3 -mt-7 pb-3 pt-7.5'}`}
-        style={faces.medium}
+        className={`px-0 font-medium text-[1rem] text-ink web:placeholder:text-muted ${input.multiline ? 'min-h-24 py-1.5 leading-[1.4] web:[field-sizing:content]' : '-mb-3 -mt-7 pb-3 pt-7.5'}`}
         {...input}
       />
     </FieldFrame>

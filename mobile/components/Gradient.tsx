@@ -1,11 +1,12 @@
-import { LinearGradient } from 'expo-linear-gradient';
-import { cssInterop } from 'nativewind';
 import type { ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
-import { withAlpha, type HueName } from '../config/theme';
+import { withAlpha, type Hue, type HueName } from '../config/theme';
 import { useTheme } from '../hooks/display';
+import DiagonalFill from './DiagonalFill';
 
-cssInterop(LinearGradient, { className: 'style' });
+export interface FillProps extends ViewProps {
+  colors: Hue['gradient'];
+}
 
 interface GradientProps extends ViewProps {
   hue: HueName;
@@ -18,13 +19,5 @@ export default function Gradient({ hue, glow, style, ...rest }: GradientProps): 
   const { gradient } = theme[hue];
   const shadow = glow &&
     theme.scheme === 'light' && { boxShadow: `0 5px 14px ${withAlpha(gradient[1], 0.26)}` };
-  return (
-    <LinearGradient
-      colors={gradient}
-      start={[0, 0]}
-      end={[1, 1]}
-      style={[shadow, style]}
-      {...rest}
-    />
-  );
+  return <DiagonalFill colors={gradient} style={[shadow, style]} {...rest} />;
 }

@@ -10,7 +10,7 @@ interface ListRowProps {
   title: string;
   detail?: string;
   detailHue?: HueName;
-  detailLines?: number;
+  detailLines?: 2;
   /** Decoration, which gives way to large text. */
   leading?: ReactNode;
   /** A row that can be pressed has a chevron here by default. */

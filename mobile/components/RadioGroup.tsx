@@ -1,5 +1,5 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import Tappable from './Tappable';
 
 const ARROW_STEPS: Record<string, number> = {
@@ -31,7 +31,7 @@ export default function RadioGroup<Value>({
   className,
   optionClassName,
 }: RadioGroupProps<Value>): ReactElement {
-  const radios = useRef<(View | null)[]>([]);
+  const radios = useRef<(Pick<View, 'focus'> | null)[]>([]);
   const tabStop = Math.max(
     0,
     options.findIndex((option) => option === value),
@@ -57,7 +57,7 @@ export default function RadioGroup<Value>({
           role="radio"
           aria-label={labelOf(option)}
           aria-checked={option === value}
-          {...(Platform.OS === 'web' && { tabIndex: index === tabStop ? 0 : -1 })}
+          skipTab={index !== tabStop}
           onPress={() => onChange(option)}
           onKey={(event) => moveFrom(index, event)}
           className={optionClassName}>

@@ -1,12 +1,21 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { Pressable, type PressableProps, type View } from 'react-native';
+import { Pressable, type View, type ViewProps } from 'react-native';
 
-export interface TappableProps extends Omit<PressableProps, 'onPress' | 'onKeyDown' | 'children'> {
+export interface TappableProps extends Pick<
+  ViewProps,
+  'className' | 'aria-label' | 'aria-checked' | 'aria-busy' | 'aria-expanded'
+> {
+  role?: 'button' | 'checkbox' | 'radio';
   onPress: () => void;
-  /** Browsers only. */
+  disabled?: boolean;
+  selected?: boolean;
+  ground?: string;
+  /** In a browser: leaves it out of the Tab order, for a group that the arrow keys move through. */
+  skipTab?: boolean;
+  /** In a browser: hears keys while it has the focus. */
   onKey?: (event: KeyboardEvent) => void;
   children?: ReactNode;
-  ref?: Ref<View>;
+  ref?: Ref<Pick<View, 'focus'>>;
 }
 
 /** Anything that can be pressed: a button unless told otherwise, dimmed while it is held. */
@@ -14,25 +23,19 @@ export default function Tappable({
   role = 'button',
   className = '',
   onPress,
-  onKey,
+  selected,
+  ground,
+  ref,
   ...rest
 }: TappableProps): ReactElement {
-  const keyboard: object = {
-    onKeyDown(event: KeyboardEvent) {
-      // React Native for Web gives the space bar to buttons alone.
-      if (event.key === ' ' && role !== 'button' && !rest.disabled) {
-        event.preventDefault();
-        onPress();
-      }
-      onKey?.(event);
-    },
-  };
   return (
     <Pressable
+      ref={ref as Ref<View>}
       role={role}
+      aria-selected={selected}
       onPress={() => onPress()}
-      className={`active:opacity-70 web:select-none web:hover:brightness-[0.97] ${className}`}
-      {...keyboard}
+      className={`active:opacity-70 ${className}`}
+      style={ground ? { backgroundColor: ground } : undefined}
       {...rest}
     />
   );

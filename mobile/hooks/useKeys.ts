@@ -9,8 +9,7 @@ export function useKeys(onKey: (event: KeyboardEvent) => void): void {
 
   useEffect(() => {
     if (Platform.OS !== 'web') return;
-    // Captured, because a pressable keeps Enter from bubbling.
-    document.addEventListener('keydown', hear, true);
-    return () => document.removeEventListener('keydown', hear, true);
+    document.addEventListener('keydown', hear);
+    return () => document.removeEventListener('keydown', hear);
   }, []);
 }

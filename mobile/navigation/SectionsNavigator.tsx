@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useNavigationState, useRoute } from '@react-navigation/native';
-import { Activity, type PropsWithChildren, type ReactElement } from 'react';
+import { startTransition, useEffect, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { SECOND } from '@fivefold/core/durations';
 import { useLayout } from '../hooks/display';
 import ActivitiesScreen from '../screens/activities/ActivitiesScreen';
 import AssignmentsScreen from '../screens/assignments/AssignmentsScreen';
@@ -12,25 +12,34 @@ import PlannerScreen from '../screens/planner/PlannerScreen';
 import ReportScreen from '../screens/report/ReportScreen';
 import RevisionScreen from '../screens/revision/RevisionScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
+import { useRecords } from '../stores/useRecords';
 import Dock from './Dock';
 import { isDocked } from './dockLayout';
 import type { SectionParams } from './routes';
+import WhileShown from './WhileShown';
 
 const Tabs = createBottomTabNavigator<SectionParams>();
 
-/** A section out of sight keeps its state, but neither redraws nor takes the keyboard's focus. */
-function WhileShown({ children }: PropsWithChildren): ReactElement {
-  const { key } = useRoute();
-  const shown = useNavigationState(({ routes, index }) => routes[index]?.key === key);
-  return <Activity mode={shown ? 'visible' : 'hidden'}>{children}</Activity>;
+const QUIET_AFTER = 1.5 * SECOND;
+
+/** True once the launch is over. React then draws the hidden sections between frames, ready to open. */
+function useSettled(): boolean {
+  const loaded = useRecords(({ tables }) => 'homework' in tables);
+  const [settled, setSettled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => startTransition(() => setSettled(loaded)), QUIET_AFTER);
+    return () => clearTimeout(timer);
+  }, [loaded]);
+  return settled;
 }
 
 export default function SectionsNavigator(): ReactElement {
+  const settled = useSettled();
   const { wide } = useLayout();
   return (
     <Tabs.Navigator
       backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, lazy: !settled }}
       screenLayout={({ children }) => <WhileShown>{children}</WhileShown>}
       tabBar={({ state }) => {
         const current = state.routeNames[state.index] ?? '';

@@ -6,7 +6,6 @@ import type { SectionName } from '../config/looks';
 import { useLayout } from '../hooks/display';
 import Editors from './Editors';
 import SideRail from './SideRail';
-import { useNotifications } from './useNotifications';
 
 /** The section that the rail marks while a screen is open above the sections. */
 const HOME_SECTION: Record<string, SectionName> = {
@@ -25,7 +24,6 @@ interface StudentFrameProps {
 
 /** What surrounds every one of a student's screens. */
 export default function StudentFrame({ state, children }: StudentFrameProps): ReactElement {
-  useNotifications();
   const { wide } = useLayout();
   const top = state.routes[state.index];
   const section = top && (HOME_SECTION[top.name] ?? getFocusedRouteNameFromRoute(top));

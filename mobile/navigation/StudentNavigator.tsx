@@ -7,6 +7,7 @@ import QuestionnaireScreen from '../screens/questionnaire/QuestionnaireScreen';
 import ChangePasswordScreen from '../screens/settings/ChangePasswordScreen';
 import PrivacyScreen from '../screens/settings/PrivacyScreen';
 import { studentLinks } from './links';
+import Notifications from './Notifications';
 import type { StudentParams } from './routes';
 import SectionsNavigator from './SectionsNavigator';
 import StudentFrame from './StudentFrame';
@@ -32,6 +33,8 @@ export default function StudentNavigator(): ReactElement {
         />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Navigator>
+      {/* After the navigator, which must be ready for a tap that launched the app. */}
+      <Notifications />
     </ThemedNavigation>
   );
 }

@@ -29,12 +29,43 @@
       #root > svg {
         margin: auto;
       }
+      /* Buttons and text lay out as React Native's View and Text do. :where lets any class override. */
+      :where(.tappable) {
+        position: relative;
+        z-index: 0;
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        align-items: stretch;
+        min-width: 0;
+        text-align: start;
+        user-select: none;
+        touch-action: manipulation;
+      }
+      .tappable:active {
+        opacity: 0.7;
+      }
+      .tappable[aria-disabled='true'] {
+        cursor: default;
+      }
+      @media (hover: hover) {
+        .tappable:hover {
+          filter: brightness(0.97);
+        }
+      }
+      :where(.words) {
+        position: relative;
+        max-width: 100%;
+        min-width: 0;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
       :focus-visible {
         outline: 3px solid var(--ink);
         outline-offset: 2px;
       }
-      /* A field shows focus on its own frame. Headings and dialogs take it only to be read out. */
-      :is(input, textarea, h1, h2, [tabindex='-1']:not([role='radio'])):focus-visible {
+      /* A field shows focus on its own frame. A dialog takes it only to be read out. */
+      :is(input, textarea, [tabindex='-1']:not([role='radio'])):focus-visible {
         outline: none;
       }
       * {

@@ -36,7 +36,7 @@ export default function CommentScreen({
         onBack={() => go.back('Assignments')}
       />
       <Card className="gap-3 p-5">
-        <AppText selectable>{body}</AppText>
+        <AppText>{body}</AppText>
         <AppText variant="caption" muted>
           Sent {relativeDay(clock.dayOf(createdAt), today)} at{' '}
           {timeOfDay(clock.wallTime(createdAt))}

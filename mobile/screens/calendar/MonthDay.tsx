@@ -47,10 +47,10 @@ export default memo(function MonthDay({
   return (
     <Tappable
       aria-label={label.filter(Boolean).join(', ')}
-      aria-pressed={selected}
+      selected={selected}
       onPress={() => onSelect(day)}
       className={`w-full items-center ${bandStarts ? 'rounded-l-xl' : ''} ${bandEnds ? 'rounded-r-xl' : ''}`}
-      style={inCycle && { backgroundColor: theme.amber.tint }}>
+      ground={inCycle ? theme.amber.tint : undefined}>
       <View
         className={`min-h-11 w-full max-w-11 items-center justify-center rounded-xl ${selected ? 'bg-ink' : ''} ${isToday ? 'border-2 border-ink' : ''}`}>
         <AppText variant="day" color={marks.ink}>

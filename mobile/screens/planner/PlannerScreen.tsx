@@ -11,7 +11,7 @@ import { useTasks, type Task } from '../../stores/planning';
 import { useToday } from '../../stores/time';
 import TaskRow from './TaskRow';
 
-const SETTLING_TIME = 0.7 * SECOND;
+const SETTLING_TIME = 1.5 * SECOND;
 
 const TaskList = memo(function TaskList({ tasks }: { tasks: Task[] }): ReactElement {
   const groups = groupTasks(tasks, useStudent().clock, useToday()).map(({ title, items }) =>

@@ -53,9 +53,9 @@ export default function StatementStep({
   useKeys((event) => {
     const point = SCALE.find((candidate) => String(candidate) === event.key);
     if (point) choose(point);
-    if (event.key === 'Enter' && answer && !(event.target as Element).closest('button, a')) {
+    if (event.key === 'Enter' && answer && !(event.target as Element).closest('[role=button], a')) {
       // Otherwise the option that has the focus would take this Enter as its own.
-      event.stopPropagation();
+      event.preventDefault();
       onNext();
     }
   });

@@ -8,7 +8,7 @@ import { checkPermission, startNotifying, useNotificationsAllowed } from '../sto
 import { showToast } from '../stores/toast';
 
 /** Keeps this device's notifications in step with the setting, and opens what a tap on one names. */
-export function useNotifications(): void {
+export default function Notifications(): null {
   const { push } = useApp();
   const { profile, api, records, kept } = useStudent();
   const allowed = useNotificationsAllowed();
@@ -36,4 +36,6 @@ export function useNotifications(): void {
       }),
     [push, records, open],
   );
+
+  return null;
 }
