@@ -49,7 +49,15 @@ export async function saveDraft(
   const { rows } = await pool.query<{ json: string }>({
     name: 'save-draft',
     text: SAVE_DRAFT,
-    values: [student.id, student.schoolId, cycleId, now, itemIds, Object.values(answers), stamps],
+    values: [
+      student.id,
+      student.schoolId,
+      cycleId,
+      now.toISOString(),
+      itemIds,
+      Object.values(answers),
+      stamps,
+    ],
   });
   if (rows[0]) return rows[0].json;
 
