@@ -1,9 +1,9 @@
 import moment from 'moment';
 import { daysBetween, type Day } from './schoolClock';
+import { unbroken } from './text';
 
-// Non-breaking spaces, so that a date never splits across lines.
 function spell(dayOrWallTime: string, format: string): string {
-  return moment.utc(dayOrWallTime).format(format).replaceAll(' ', '\u00a0');
+  return unbroken(moment.utc(dayOrWallTime).format(format));
 }
 
 /** 12 Mar */

@@ -3,12 +3,13 @@ import { parseArgs } from 'node:util';
 import proxy from '@fastify/http-proxy';
 import { MINUTE } from '@fivefold/core/durations';
 import { buildServer } from '@fivefold/server/buildServer';
+import { openDatabase } from '@fivefold/server/database/connection';
 import { openMigrated } from '@fivefold/server/database/migrate';
 import { startWorker } from '@fivefold/server/jobs/worker';
 import { createLog } from '@fivefold/server/log';
 import type { Parts } from '@fivefold/server/parts';
 import { DEMO_PASSWORD, LOGINS } from './demo/logins';
-import { seedDemo } from './demo/seed';
+import { refuseRealSchools, seedDemo } from './demo/seed';
 import { startExpo } from './expo';
 import { devDatabaseUrl } from './localPostgres';
 import { freePort, isAnswering } from './ports';
@@ -24,7 +25,11 @@ async function main(): Promise<void> {
     );
   }
 
-  const database = await openMigrated(await devDatabaseUrl());
+  const databaseUrl = await devDatabaseUrl();
+  const asFound = openDatabase(databaseUrl);
+  await refuseRealSchools(asFound);
+  await asFound.pool.end();
+  const database = await openMigrated(databaseUrl);
   await seedDemo(database.db);
 
   const expoPort = await freePort();

@@ -11,12 +11,21 @@ export function buildServer(parts: Parts): FastifyInstance {
     loggerInstance: parts.log,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
+    return503OnClosing: false,
     requestTimeout: MINUTE,
     // Otherwise null would pass as 0, and true as 1.
     ajv: { customOptions: { coerceTypes: false } },
     schemaErrorFormatter: explainInvalid,
     frameworkErrors: answerError,
   });
+
+  // Many clients name JSON on every request, even one with no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body ? parseJson(request, body, done) : done(null)),
+  );
 
   app.setErrorHandler(answerError);
   // The route's pattern, never the address asked for or the caller's: those identify a child.

@@ -41,6 +41,9 @@ async function main(): Promise<void> {
     },
   };
 
+  // The queue does not wait for its own bookkeeping, which fails while the database is away.
+  process.on('unhandledRejection', (err) => parts.log.error({ err }, 'unhandled rejection'));
+
   const server = buildServer(parts);
   await server.register(webApp, { root });
   const worker = await startWorker(parts);

@@ -54,8 +54,12 @@ const RULES = {
     accepts: urlThat((url) => isEncrypted(url) && url.pathname === '/'),
   },
   SMTP_URL: {
-    mustBe: 'an address such as smtp://user:password@host:587, or smtps://',
-    accepts: urlThat(({ protocol, host }) => /^smtps?:$/.test(protocol) && host !== ''),
+    mustBe:
+      'an address such as smtp://user:password@host:587, or smtps://, with any % written as %25',
+    accepts: urlThat(
+      ({ protocol, host, href }) =>
+        /^smtps?:$/.test(protocol) && host !== '' && !/%(?![0-9a-f]{2})/i.test(href),
+    ),
   },
   MAIL_FROM: {
     mustBe: 'a sender such as Fivefold <fivefold@school.example>',

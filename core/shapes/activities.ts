@@ -18,6 +18,11 @@ export const ActivityEdit = Type.Object({
   responses: Type.Array(Text(MAX_LENGTH.reflection)),
   state: Type.Enum(['notStarted', 'inProgress', 'complete']),
   updatedAt: Instant,
+  changedPrompts: Type.Optional(
+    Type.Array(Type.Integer(), {
+      description: 'If given, responses at other indexes keep their stored text',
+    }),
+  ),
 });
 export type ActivityEdit = Static<typeof ActivityEdit>;
 
@@ -25,7 +30,7 @@ export const ActivityProgress = Type.Object({
   id: Id,
   studentId: Id,
   activityId: Key,
-  ...ActivityEdit.properties,
+  ...Type.Omit(ActivityEdit, ['changedPrompts']).properties,
 });
 export type ActivityProgress = Static<typeof ActivityProgress>;
 

@@ -11,7 +11,7 @@ export const Key = Type.String({ pattern: '^[A-Za-z0-9][A-Za-z0-9_-]{0,63}$' });
 export const Instant = Type.String({
   format: 'date-time',
   pattern:
-    '^(19|2\\d)\\d\\d-\\d\\d-\\d\\dT\\d\\d:\\d\\d:[0-5]\\d(\\.\\d{1,9})?(Z|[+-](0\\d|1[0-4]):\\d\\d)$',
+    '^(?!(1900|2999).*[^Z]$)(19|2\\d)\\d\\d-\\d\\d-\\d\\dT\\d\\d:\\d\\d:[0-5]\\d(\\.\\d{1,9})?(Z|[+-](0\\d|1[0-4]):\\d\\d)$',
 });
 export const CalendarDay = Type.String({ format: 'date', pattern: '^(19|2\\d)' });
 

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { startWorld } from '@fivefold/test/world';
 import { LOGINS } from './logins';
-import { seedDemo } from './seed';
+import { refuseRealSchools, seedDemo } from './seed';
 
 const world = await startWorld();
 
@@ -24,6 +24,7 @@ test('the demo is seeded once, gives each login its story, and stays out of a re
     'not_rostered',
   ]);
 
+  await refuseRealSchools(world);
   await world.addSchool({ name: 'Oak Academy' });
-  await expect(seedDemo(world.db)).rejects.toThrow('real school (Oak Academy)');
+  await expect(refuseRealSchools(world)).rejects.toThrow('real school (Oak Academy)');
 });

@@ -1,5 +1,5 @@
 import { scheduleCycle } from '@fivefold/server/cycles/scheduling';
-import { atomically, type Queries } from '@fivefold/server/database/connection';
+import { atomically, type Database, type Queries } from '@fivefold/server/database/connection';
 import { submit } from '@fivefold/server/questionnaire/submit';
 import { addSchool, listSchools } from '@fivefold/server/schools/schools';
 import { seedAssignments } from './assignments';
@@ -28,16 +28,23 @@ const MAYAS_REPORTS = [
   { daysAgo: 90, scores: { V: 8, E: 7, S: 4, P: 6, A: 9 } },
 ];
 
-/** Fills an empty database with the demo schools, and leaves one that has them as it is. */
+/** Works on a database at any stage of migration, so that it can come before this checkout's. */
+export async function refuseRealSchools({ pool }: Database): Promise<void> {
+  if (!(await pool.query(`select from pg_tables where tablename = 'schools'`)).rowCount) return;
+  const {
+    rows: [real],
+  } = await pool.query('select name from schools where slug <> all($1)', [
+    [LARKFIELD.slug, HARBOUR.slug],
+  ]);
+  if (!real) return;
+  throw new Error(
+    `This database holds a real school (${real.name}), so the demo will not run in it.\nUnset DATABASE_URL, or point it at an empty database.`,
+  );
+}
+
+/** Fills a database that has no schools with the demo ones. */
 export async function seedDemo(db: Queries): Promise<void> {
-  const schools = await listSchools(db);
-  const real = schools.find(({ slug }) => slug !== LARKFIELD.slug && slug !== HARBOUR.slug);
-  if (real) {
-    throw new Error(
-      `This database holds a real school (${real.name}), so the demo will not run in it.\nUnset DATABASE_URL, or point it at an empty database.`,
-    );
-  }
-  if (schools.length > 0) return;
+  if ((await listSchools(db)).length > 0) return;
   await atomically(db, async (tx) => {
     await seedLarkfield(tx);
     await seedHarbour(tx);

@@ -8,6 +8,7 @@ import type { Provider } from '@fivefold/core/shapes/auth';
 import type { IdentityProvider } from '@fivefold/server/providers/identity';
 import { openIdProvider } from '@fivefold/server/providers/openId';
 import { DEMO_TENANT, LOGINS } from '../demo/logins';
+import { memoryStore } from './memoryStore';
 import { page } from './page';
 
 const CLIENT = { clientId: 'fivefold-dev', clientSecret: 'not-a-secret' };
@@ -39,6 +40,7 @@ function configuration(name: Provider, appUrl: URL): Configuration {
   policy.add(new interactionPolicy.Prompt({ name: 'select_account', requestable: true }), 0);
   const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
   return {
+    adapter: memoryStore,
     clients: [
       {
         client_id: CLIENT.clientId,

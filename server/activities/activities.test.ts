@@ -29,3 +29,18 @@ test('too much text, too many responses and an unknown activity are refused', as
   ];
   expect(replies.map(({ status }) => status)).toEqual([400, 400, 404]);
 });
+
+test('a device that is behind keeps the reflections that it never saw', async () => {
+  const maya = await world.addStudent();
+  await save(maya, ['From the school computer', 'Old'], { updatedAt: world.at(-HOUR) });
+  const fromPhone = {
+    responses: ['', 'New', ''],
+    changedPrompts: [1],
+    state: 'complete',
+    updatedAt: world.at(),
+  };
+  expect((await maya.call('PUT', '/activity-progress/blank-page', fromPhone)).body).toMatchObject({
+    responses: ['From the school computer', 'New', ''],
+    state: 'complete',
+  });
+});

@@ -3,7 +3,8 @@
  *
  * The later stamp wins, and a tie goes to the greater content. A stamp from the future is stored as
  * the time it arrived, so that a fast clock cannot block later edits. It is also remembered in
- * `future_stamp`, so that the same edit sent again is not taken for a new one.
+ * `future_stamp`, so that neither the same edit sent again, nor one that the same fast clock made
+ * just before it, is taken for a new one.
  */
 
 /** The values for `updated_at, future_stamp`. */
@@ -17,7 +18,9 @@ export function onConflictLatestWins(key: string[], content: string[]): string {
   const contentOf = (row: string): string => content.map((name) => `${row}.${name}`).join(', ');
   const rank = (stamp: string, row: string): string =>
     `(${stamp}, row(${contentOf(row)})::text collate "C")`;
-  const wins = `${claimed} is distinct from stored.future_stamp
+  const overtaken = `${claimed} > excluded.updated_at + '1 min'
+    and ${claimed} between stored.future_stamp - interval '10 min' and stored.future_stamp`;
+  const wins = `${claimed} is distinct from stored.future_stamp and (${overtaken}) is not true
     and ${rank(claimed, 'excluded')} > ${rank('stored.updated_at', 'stored')}`;
 
   const whenWon: Record<string, string> = {

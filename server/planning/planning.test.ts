@@ -84,6 +84,16 @@ describe.each([
     expect(await list()).toMatchObject([record]);
   });
 
+  test('a fast clock’s edits keep their order, and do not block a clock that is less fast', async () => {
+    const { put, remove, list } = await studentWithRecord();
+    const [earlier, later] = [world.at(24 * HOUR), world.at(24 * HOUR + MINUTE)];
+    await remove(later);
+    await put({}, earlier);
+    expect(await list()).toEqual([]);
+    await put({}, world.at(HOUR));
+    expect(await list()).toMatchObject([record]);
+  });
+
   test('another student’s id can be neither read, overwritten nor deleted', async () => {
     const { put, remove, list, saved, schoolId } = await studentWithRecord();
     const { call } = await world.addStudent(schoolId);

@@ -41,6 +41,7 @@ export async function saveDraft(
 ): Promise<string> {
   requireKnownItems(answers);
   const itemIds = Object.keys(answers);
+  if (itemIds.length === 0) throw new Refusal('invalid', 'answers is empty');
   const stamps = itemIds.map((id) => {
     if (!answeredAt[id]) throw new Refusal('invalid', `answeredAt has no time for "${id}"`);
     return answeredAt[id];

@@ -21,21 +21,35 @@ const nameWords = (name: string): string[] =>
     .replace(/\p{M}/gu, '')
     .match(/[\p{L}\d]+/gu) ?? [];
 
+const yearNumber = (yearGroup?: string | null): number => Number(/\d+/.exec(yearGroup ?? '')?.[0]);
+
+/** A shared surname is not enough: schools reissue addresses such as j.smith. */
+function looksLikeSameStudent(line: RosterLine, known: KnownStudent): boolean {
+  const [before, after] = [nameWords(known.displayName), nameWords(line.displayName)];
+  const [first = '', newFirst = ''] = [before[0], after[0]];
+  if (first === newFirst) return true;
+  if (!after.some((word) => before.includes(word))) return false;
+  const yearsOn = yearNumber(line.yearGroup) - yearNumber(known.yearGroup);
+  return Number.isNaN(yearsOn)
+    ? first.startsWith(newFirst) || newFirst.startsWith(first)
+    : yearsOn >= 0;
+}
+
 /** Why the line may not be taken, where it would hand one child's work to another. */
 export function objectionTo(
-  { email, displayName }: RosterLine,
+  line: RosterLine,
   known: KnownStudent,
   schoolId: string,
   mayRename: boolean,
 ): string | null {
+  const { email, displayName } = line;
   if (known.schoolId !== schoolId) return `${email} is on another school’s roster.`;
-  const [before, after] = [nameWords(known.displayName), nameWords(displayName)];
   const remedy = 'If this is a new student, first use "roster erase" on the old one.';
 
-  if (!known.rostered && before.join() !== after.join()) {
+  if (!known.rostered && nameWords(known.displayName).join() !== nameWords(displayName).join()) {
     return `${email} belongs to a leaver, ${known.displayName}, not to ${displayName}. ${remedy} If it is the same student, put them back under their old name first.`;
   }
-  if (!mayRename && before.length > 0 && !after.some((word) => before.includes(word))) {
+  if (!mayRename && !looksLikeSameStudent(line, known)) {
     return `${email} belongs to ${known.displayName}, not to ${displayName}. ${remedy} If it is the same student, rename them with "roster add".`;
   }
   return null;

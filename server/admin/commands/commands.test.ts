@@ -60,7 +60,7 @@ test('every bad row is listed, and stops the whole import', async () => {
     'Good Row,good@elm.example,7',
     'No Address,,7',
     `Far Away,${elsewhere.email},7`,
-    `New Child,${maya.email},7`,
+    `Mina Okafor,${maya.email},7`,
     'Twin,good@elm.example,7',
   );
   await expect(admin`roster import ${maya.slug} ${file}`).rejects.toThrow(

@@ -33,7 +33,7 @@ test.each(
 test.each([
   'First Name [Required],Last Name [Required],Email Address [Required]\nZoë,Hart,zoe@oak.example',
   'userPrincipalName,displayName,mail,accountEnabled\nzoe@oak.example,Zoë Hart,,True\nold@oak.example,Old Pupil,,False',
-  'version:v1.0\nName [displayName] Required,User name [userPrincipalName] Required\nZoë Hart,zoe@oak.example',
+  'version:v1.0\nName [displayName] Required,User name [userPrincipalName] Required,Block sign in (Yes/No) [accountEnabled] Required\nZoë Hart,zoe@oak.example,No\nOld Pupil,old@oak.example,Yes',
 ])('directory export %# is read, and leaves years alone', async (content) => {
   expect(await readRosterFile(scratchFile(content))).toMatchObject({
     items: [{ ...ZOE, yearGroup: undefined }],
@@ -58,4 +58,18 @@ test('homework keeps its text, and an unquoted comma is never read as the answer
   await expect(
     readHomeworkFile(scratchFile('prompt,answer\nAdd 1, 2,3\nNo answer,\n')),
   ).rejects.toThrow(/Row 2: It has more cells.*\nRow 3: The answer is missing/);
+});
+
+test('a stray quotation mark never swallows the rows after it', async () => {
+  const file = scratchFile(
+    'prompt,answer\n"To be?,Hamlet\n2 + 2,4\nWho says "Out"?,Lady Macbeth\n',
+  );
+  await expect(readHomeworkFile(file)).rejects.toThrow('Row 2: A quotation mark');
+});
+
+test('a spreadsheet’s error is never taken for a name or a year', async () => {
+  const { problems } = await readRosterFile(
+    scratchFile(`${CLEAN}#N/A,Lee,al@oak.example,9\nBo,Ray,bo@oak.example,#REF!`),
+  );
+  expect(problems.map(({ row }) => row)).toEqual([3, 4]);
 });

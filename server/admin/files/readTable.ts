@@ -6,6 +6,7 @@ import type { RowProblem } from '../../roster/rowProblems';
 const MAX_MEGABYTES = 20;
 const SEPARATORS = [',', ';', '\t', '|'];
 const HEADER_WITHIN = 50;
+const UNCLOSED = 'A quotation mark is opened and never closed.';
 
 const LENIENT: Options = {
   record_delimiter: ['\r\n', '\n', '\r'],
@@ -33,6 +34,8 @@ export interface Table<Item> {
 
 /** "Email Address [Required]" becomes "emailaddress", and "Name [displayName] Required" "displayname". */
 function plainHeading(heading: string): string {
+  // Entra's template gives this heading a property, accountEnabled, that means the opposite.
+  if (/^\s*block sign.?in/i.test(heading)) return 'blocksignin';
   const property = /\[([a-z][A-Za-z]{0,60})\]/.exec(
     heading.replace(/\[(required|optional)\]/i, ''),
   )?.[1];
@@ -60,9 +63,7 @@ function readRows(content: string, delimiter: string): string[][] {
   try {
     return parse(content, { ...LENIENT, delimiter });
   } catch (error) {
-    throw new Error(
-      `Row ${Number((error as CsvError).records) + 1}: A quotation mark is opened and never closed.`,
-    );
+    throw new Error(`Row ${Number((error as CsvError).records) + 1}: ${UNCLOSED}`);
   }
 }
 
@@ -93,6 +94,8 @@ export async function readTable<Item>(path: string, shape: TableShape<Item>): Pr
     if (index <= headerAt || cells.every((cell, at) => !cell || cell === header[at])) return;
     const row = index + 1;
     try {
+      // A stray quotation mark pairs up with a later one, and swallows the rows between them.
+      if (cells.some((cell) => /^".*[\r\n]/.test(cell))) throw new Error(UNCLOSED);
       if (cells.slice(headings.length).some(Boolean)) {
         throw new Error(
           `It has more cells than the header. Put quotation marks around text that holds ${JSON.stringify(delimiter)}.`,

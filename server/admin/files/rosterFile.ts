@@ -48,6 +48,7 @@ function isCurrentStudent(cells: Cells): boolean {
     /^(student|pupil|)$/i.test(firstFilled(cells, ['role'])) &&
     !/^(false|no|0)$/i.test(firstFilled(cells, ['accountenabled', 'enableduser'])) &&
     !/^(tobedeleted|suspended|archived|inactive)$/i.test(firstFilled(cells, ['status'])) &&
+    !/^(true|yes)$/i.test(firstFilled(cells, ['blocksignin'])) &&
     !/^guest$/i.test(firstFilled(cells, ['usertype']))
   );
 }
