@@ -1,10 +1,21 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { Dialog } from 'react-native-paper';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Look } from '../config/looks';
 import { useLayout, useTheme } from '../hooks/display';
 import AppText from './AppText';
 import IconSquare from './IconSquare';
+
+const MARGIN = 16;
+const WIDEST = 460;
 
 interface AppModalProps {
   title: string;
@@ -13,19 +24,7 @@ interface AppModalProps {
   children: ReactNode;
 }
 
-const styles = StyleSheet.create({
-  dialog: {
-    alignSelf: 'center',
-    width: '92%',
-    maxWidth: 460,
-    maxHeight: '94%',
-    marginHorizontal: 0,
-    marginVertical: 0,
-    borderRadius: 28,
-  },
-});
-
-/** A dialog, shown for as long as it is rendered. The native modal around it holds the focus. */
+/** A dialog, shown for as long as it is rendered. */
 export default function AppModal({
   title,
   look,
@@ -34,30 +33,49 @@ export default function AppModal({
 }: AppModalProps): ReactElement {
   const { card } = useTheme();
   const { cramped } = useLayout();
-  return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onDismiss}>
-      <KeyboardAvoidingView behavior="padding" className="flex-1">
-        <View className="flex-1">
-          <Dialog visible onDismiss={onDismiss} style={[styles.dialog, { backgroundColor: card }]}>
-            <ScrollView keyboardShouldPersistTaps="handled">
-              <View className="gap-4 px-5 pb-5">
-                <View className="flex-row items-center gap-3">
-                  {!cramped && <IconSquare {...look} />}
-                  <AppText variant="heading" level={2} className="flex-1">
-                    {title}
-                  </AppText>
-                </View>
-                {children}
+  const { top, bottom } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const [aboveKeyboard, setAboveKeyboard] = useState(height);
+
+  // In points, because on iOS Paper shares these styles between two views, which breaks percentages.
+  const frame = {
+    width: Math.min(WIDEST, width - 2 * MARGIN),
+    maxHeight: aboveKeyboard - top - bottom - 2 * MARGIN,
+    alignSelf: 'center',
+    marginHorizontal: 0,
+    marginVertical: 0,
+    borderRadius: 28,
+    backgroundColor: card,
+  } as const;
+
+  const dialog = (
+    <KeyboardAvoidingView behavior="padding" className="flex-1">
+      <View
+        className="flex-1"
+        onLayout={({ nativeEvent }) => setAboveKeyboard(nativeEvent.layout.height)}>
+        <Dialog visible onDismiss={onDismiss} style={frame}>
+          <ScrollView keyboardShouldPersistTaps="handled">
+            <View className="gap-4 px-5 pb-5">
+              <View className="flex-row items-center gap-3">
+                {!cramped && <IconSquare {...look} />}
+                <AppText variant="heading" level={2} className="flex-1">
+                  {title}
+                </AppText>
               </View>
-            </ScrollView>
-          </Dialog>
-        </View>
-      </KeyboardAvoidingView>
+              {children}
+            </View>
+          </ScrollView>
+        </Dialog>
+      </View>
+    </KeyboardAvoidingView>
+  );
+
+  // In a browser, Modal holds the keyboard's focus and hears Escape.
+  return Platform.OS === 'web' ? (
+    <Modal transparent aria-label={title} onRequestClose={onDismiss}>
+      {dialog}
     </Modal>
+  ) : (
+    <Portal>{dialog}</Portal>
   );
 }

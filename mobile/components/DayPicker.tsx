@@ -11,6 +11,9 @@ import type { DayPickerProps } from './DayField';
 import FieldFrame from './FieldFrame';
 import Tappable from './Tappable';
 
+// On iOS the picker is a control in the form. On Android it is a dialog.
+const INLINE = Platform.OS === 'ios';
+
 // The system's picker works in the phone's own time zone, so days go in and out by that clock.
 const onPhonesClock = (day: Day): Date => moment(day).hour(12).toDate();
 
@@ -34,6 +37,8 @@ export default function DayPicker({
         onPress={() => {
           Keyboard.dismiss();
           setPicking(!picking);
+          // The iOS picker reports only a change, so the day that it opens on must be set already.
+          if (INLINE && !value) onChange(today);
         }}>
         <FieldFrame label={label} icon="calendar-blank-outline" focused={picking} error={error}>
           <AppText muted={!value}>{shown}</AppText>
@@ -44,12 +49,12 @@ export default function DayPicker({
           testID="day-picker"
           value={onPhonesClock(value ?? today)}
           maximumDate={latest ? onPhonesClock(latest) : undefined}
-          display={Platform.OS === 'ios' ? 'inline' : 'default'}
+          display={INLINE ? 'compact' : 'default'}
           themeVariant={scheme}
           accentColor={amber.text}
           onDismiss={() => setPicking(false)}
           onValueChange={(_event, date) => {
-            setPicking(false);
+            setPicking(INLINE);
             onChange(moment(date).format('YYYY-MM-DD'));
           }}
         />

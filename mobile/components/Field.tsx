@@ -79,6 +79,8 @@ export default function Field<Values extends FieldValues>({
         secureTextEntry={secureTextEntry && !shown}
         placeholderTextColor={theme.muted}
         cursorColor={theme.amber.text}
+        // iOS scrolls a field clear of the keyboard only if it does not scroll itself.
+        scrollEnabled={input.multiline ? false : undefined}
         textAlignVertical={input.multiline ? 'top' : undefined}
         // A one-line input reaches up behind its label, so that the whole height takes a tap.
         className={`px-0 font-medium text-[1rem] text-ink web:placeholder:text-muted ${input.multiline ? 'min-h-24 py-1.5 leading-[1.4] web:[field-sizing:content]' : '-mb-3 -mt-7 pb-3 pt-7.5'}`}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { IconName } from '../config/icons';
 import { withAlpha } from '../config/theme';
 import { useLayout, useTheme } from '../hooks/display';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import AppText from './AppText';
 import Icon from './Icon';
 
@@ -28,6 +29,7 @@ export default function FieldFrame({
 }: FieldFrameProps): ReactElement {
   const { amber, red } = useTheme();
   const { cramped } = useLayout();
+  useAnnouncement(error);
   const hue = error ? red : amber;
   const frame = {
     backgroundColor: withAlpha(amber.gradient[0], 0.07),

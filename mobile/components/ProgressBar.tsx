@@ -13,6 +13,7 @@ export interface ProgressBarProps {
 export default function ProgressBar({ hue, label, done, total }: ProgressBarProps): ReactElement {
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

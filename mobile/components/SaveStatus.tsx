@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { PROBLEM_LOOK, type Look } from '../config/looks';
 import { useTheme } from '../hooks/display';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { EditableTable } from '../services/sync/tables';
 import { useRefusal, useSaveState, type SaveState } from '../stores/useRecords';
 import AppText from './AppText';
@@ -25,6 +26,7 @@ export default memo(function SaveStatus({ table, id }: SaveStatusProps): ReactEl
   const { words, hue, icon } = STATES[useSaveState(table, id)];
   const refusal = useRefusal(table, id);
   const failed = hue === 'red';
+  useAnnouncement(failed ? words : undefined);
   return (
     <View
       role={failed ? 'alert' : undefined}

@@ -43,6 +43,8 @@ function Bar({ message, action }: ToastContent): ReactElement {
 /** A short message above the dock. One with no action lets taps through. */
 export default function Toast(): ReactElement {
   const { toast } = useToast();
+  // One student's message is never left for the next.
+  useEffect(() => hideToast, []);
   return (
     <View
       role="status"

@@ -20,11 +20,14 @@ import WhileShown from './WhileShown';
 
 const Tabs = createBottomTabNavigator<SectionParams>();
 
+// Phones freeze a hidden section instead: there, hiding it would cut off NativeWind's styles.
+const ON_THE_WEB = Platform.OS === 'web';
+
 const QUIET_AFTER = 1.5 * SECOND;
 
 /** True once the launch is over. React then draws the hidden sections between frames, ready to open. */
 function useSettled(): boolean {
-  const loaded = useRecords(({ tables }) => 'homework' in tables);
+  const loaded = useRecords(({ tables }) => ON_THE_WEB && 'homework' in tables);
   const [settled, setSettled] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => startTransition(() => setSettled(loaded)), QUIET_AFTER);
@@ -38,9 +41,9 @@ export default function SectionsNavigator(): ReactElement {
   const { wide } = useLayout();
   return (
     <Tabs.Navigator
-      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
-      screenOptions={{ headerShown: false, lazy: !settled }}
-      screenLayout={({ children }) => <WhileShown>{children}</WhileShown>}
+      backBehavior={ON_THE_WEB ? 'fullHistory' : 'history'}
+      screenOptions={{ headerShown: false, lazy: !settled, freezeOnBlur: true }}
+      screenLayout={({ children }) => (ON_THE_WEB ? <WhileShown>{children}</WhileShown> : children)}
       tabBar={({ state }) => {
         const current = state.routeNames[state.index] ?? '';
         return !wide && isDocked(current) && <Dock current={current} />;

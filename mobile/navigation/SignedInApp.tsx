@@ -10,15 +10,16 @@ interface SignedInAppProps {
 }
 
 export default function SignedInApp({ stage }: SignedInAppProps): ReactElement {
+  // Paper shows dialogs beside its children, so the student must be provided above it.
   return (
-    <PaperTheme>
-      {stage.name === 'blocked' ? (
-        <NoAccessScreen block={stage.block} email={stage.email} />
-      ) : (
-        <StudentContext key={stage.student.profile.id} value={stage.student}>
-          <StudentNavigator />
-        </StudentContext>
-      )}
-    </PaperTheme>
+    <StudentContext value={stage.name === 'admitted' ? stage.student : null}>
+      <PaperTheme key={stage.name}>
+        {stage.name === 'admitted' ? (
+          <StudentNavigator key={stage.student.profile.id} />
+        ) : (
+          <NoAccessScreen block={stage.block} email={stage.email} />
+        )}
+      </PaperTheme>
+    </StudentContext>
   );
 }

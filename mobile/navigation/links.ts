@@ -22,7 +22,7 @@ export const signedOutLinks = (): LinkingOptions<SignedOutParams> => ({
   },
 });
 
-export const studentLinks = (wanted: string = takeWantedPath()): LinkingOptions<StudentParams> => ({
+export const studentLinks = (wanted = takeWantedPath()): LinkingOptions<StudentParams> => ({
   prefixes: [createURL('/')],
   config: {
     initialRouteName: 'Sections',
@@ -41,7 +41,8 @@ export const studentLinks = (wanted: string = takeWantedPath()): LinkingOptions<
       Privacy: 'privacy',
     },
   },
-  // A link that had to wait for sign-in opens once the student is in.
+  // A link that had to wait for sign-in opens once the student is in: on a phone, then on the web.
+  ...(wanted && { getInitialURL: () => createURL(wanted) }),
   getStateFromPath: (path, config) =>
-    getStateFromPath(SIGN_IN_PATH.test(path) ? wanted : path, config),
+    getStateFromPath(SIGN_IN_PATH.test(path) ? (wanted ?? '/') : path, config),
 });

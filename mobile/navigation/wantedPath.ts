@@ -6,8 +6,8 @@ export function keepWantedPath(path: string): void {
 }
 
 /** Gives that path to the first student who gets in. Anyone after them starts at the Hub. */
-export function takeWantedPath(): string {
-  const path = wanted ?? '/';
+export function takeWantedPath(): string | undefined {
+  const path = wanted;
   wanted = '/';
   return path;
 }

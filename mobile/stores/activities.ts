@@ -48,20 +48,27 @@ export function responsesIn(state: RecordsState, activityId: string): string[] {
   return tableIn(state, 'activityProgress').get(activityId)?.responses ?? [];
 }
 
-function stateIn(state: RecordsState, activityId: string): ActivityState | undefined {
-  return tableIn(state, 'activityProgress').get(activityId)?.state;
-}
-
 /** Undefined until the student has touched the activity. */
 export function useActivityState(activityId: string): ActivityState | undefined {
-  return useRecords((state) => stateIn(state, activityId));
+  return useRecords((state) => tableIn(state, 'activityProgress').get(activityId)?.state);
 }
 
-function save(records: Records, id: string, responses: string[], complete: boolean): Promise<void> {
+interface ActivityChange {
+  responses?: string[];
+  prompt?: number;
+  complete?: boolean;
+}
+
+function change(records: Records, id: string, given: ActivityChange): Promise<void> {
+  const before = tableIn(records.store.getState(), 'activityProgress').get(id);
+  const { responses = before?.responses ?? [], complete = before?.state === 'complete' } = given;
   const unfinished = responses.some((text) => text.trim()) ? 'inProgress' : 'notStarted';
+  // Only an unsent edit has this list, so it starts afresh once the server has answered.
+  const changedPrompts = [...new Set((before?.changedPrompts ?? []).concat(given.prompt ?? []))];
   return records.edit('activityProgress', {
     id,
     responses,
+    changedPrompts,
     state: complete ? 'complete' : unfinished,
   });
 }
@@ -69,16 +76,16 @@ function save(records: Records, id: string, responses: string[], complete: boole
 export function writeReflection(
   records: Records,
   { id, prompts }: Activity,
-  index: number,
+  prompt: number,
   text: string,
 ): Promise<void> {
-  const state = records.store.getState();
-  const responses = prompts.map((_, at) =>
-    at === index ? text : (responsesIn(state, id)[at] ?? ''),
-  );
-  return save(records, id, responses, stateIn(state, id) === 'complete');
+  const written = responsesIn(records.store.getState(), id);
+  return change(records, id, {
+    prompt,
+    responses: prompts.map((_, at) => (at === prompt ? text : (written[at] ?? ''))),
+  });
 }
 
 export function setComplete(records: Records, id: string, complete: boolean): Promise<void> {
-  return save(records, id, responsesIn(records.store.getState(), id), complete);
+  return change(records, id, { complete });
 }

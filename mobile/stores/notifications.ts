@@ -1,4 +1,4 @@
-import { create } from 'zustand';
+import { createStore } from 'zustand';
 import { commentMessage, homeworkMessage, type PushMessage } from '@fivefold/core/notifications';
 import { notifier } from '../services/push/notifier';
 import type { PushService } from '../services/push/PushService';
@@ -7,15 +7,19 @@ import type { Rows } from '../services/sync/tables';
 import type { RecordsState } from './records';
 import type { Student } from './signedInSession';
 import { tableIn } from './useRecords';
+import { useSlice } from './useSlice';
 
 /** After a holiday, a sync can find dozens. */
 const MOST_AT_ONCE = 3;
 
 /** Whether the system lets this device show notifications. Null until it has been asked. */
-export const useNotificationsAllowed = create<boolean | null>(() => null);
+const permission = createStore<boolean | null>(() => null);
+
+export const useNotificationsAllowed = (): boolean | null =>
+  useSlice(permission, (allowed) => allowed);
 
 export async function checkPermission(): Promise<void> {
-  useNotificationsAllowed.setState(await notifier.isAllowed());
+  permission.setState(await notifier.isAllowed());
 }
 
 /** False when the system refused, which leaves the student's other devices as they were. */
@@ -25,7 +29,7 @@ export async function setNotifications(
 ): Promise<boolean> {
   if (notificationsEnabled) {
     const allowed = await notifier.askPermission();
-    useNotificationsAllowed.setState(allowed);
+    permission.setState(allowed);
     if (!allowed) return false;
   }
   await adoptProfile(await api.saveSettings({ notificationsEnabled }));
@@ -55,7 +59,8 @@ export function startNotifying(
 
   async function register(): Promise<void> {
     const setup = await api.pushSetup();
-    const device = !lifetime.signal.aborted && (await push.register(setup, kept));
+    // Some browsers and builds have no push service at all, so a failure waits for the next launch.
+    const device = !lifetime.signal.aborted && (await push.register(setup, kept).catch(() => null));
     if (!device || lifetime.signal.aborted) return;
     await api.registerDevice(device);
     stopLocal();

@@ -21,10 +21,13 @@ const liveTopics = derive(['topics'], (topics) => [...topics.values()].filter(is
 export const useTasks = (): Task[] => useRecords(liveTasks);
 export const useTopics = (): Topic[] => useRecords(liveTopics);
 
-/** The task as it is now, for a row in a list that regroups a moment later. */
-export function useLatestTask(task: Task): Task {
-  const latest = useRow('tasks', task.id);
-  return latest && isLive(latest) ? latest : task;
+/** A record as it is now, for a row or dialog that was handed it a while ago. */
+export function useLatest<Held extends Partial<Task> | Topic>(
+  table: 'tasks' | 'topics',
+  held: Held,
+): Held {
+  const latest = useRow(table, held.id ?? '');
+  return latest && isLive(latest) ? (latest as Held) : held;
 }
 
 export function saveTask(records: Records, task: Draft<Task>): Promise<void> {

@@ -52,10 +52,16 @@ export function useQuestionnaire(): QuestionnaireState {
   }, [openCycle, previous, next, unordered, reports, answerRows]);
 }
 
-/** Answers that were refused as late count again once the school extends the cycle. */
-export function useResendWhenExtended({ id, closesAt }: Cycle): void {
+/** Answers that were refused as late count again if their cycle is extended, and go once another opens. */
+export function useLateAnswers({ id, closesAt }: Cycle): void {
   const { records } = useStudent();
-  useEffect(() => records.resendRefused(editsOf('answers', id)), [records, id, closesAt]);
+  useEffect(() => {
+    const inThisCycle = editsOf('answers', id);
+    records.resendRefused(inThisCycle);
+    void records.discard(
+      (edit) => edit.table === 'answers' && Boolean(edit.refusal) && !inThisCycle(edit),
+    );
+  }, [records, id, closesAt]);
 }
 
 export function minutesToFinish({ items, answered }: Sitting): number {

@@ -70,6 +70,7 @@ export async function openRecords({
   const whileOpen: DeviceStorage = {
     ...storage,
     write: async (key, value) => !signal.aborted && storage.write(key, value),
+    remove: (keys) => storage.remove(signal.aborted ? [] : keys),
   };
   const cache = new RecordCache(whileOpen, cachePrefix(accountId));
   const outbox = new Outbox(whileOpen, outboxPrefix(accountId), {
@@ -97,8 +98,12 @@ export async function openRecords({
   }
 
   async function send(): Promise<void> {
-    if (outbox.latest().every((edit) => edit.refusal)) return;
+    const countRefused = (): number => outbox.latest().filter((edit) => edit.refusal).length;
+    const refused = countRefused();
+    if (refused === outbox.latest().length) return;
     await noteOutcome(sendOutbox({ api, outbox, cache, signal }));
+    // A refusal shows that the device is behind, as when a cycle has been closed early.
+    if (countRefused() > refused) pulls.forEach((job) => job.runIn(0));
     pulls.get(BADGE_FEED)?.runAtMostEvery(BADGE_GAP);
   }
 
@@ -115,13 +120,13 @@ export async function openRecords({
       outbox.absorb(key, value);
       // The other tab may close before it has sent this.
       if (value) sender.runIn(3 * SEND_DELAY);
-    } else if (key.startsWith(cache.prefix) && value) cache.absorb([[key, value]]);
+    } else if (key.startsWith(cache.prefix) && value) cache.absorb(key, value);
     publish();
   });
   signal.addEventListener('abort', stopWatching);
 
   for (const [key, value] of await storage.read(outbox.prefix)) outbox.absorb(key, value);
-  cache.absorb(await storage.read(cache.prefix));
+  await cache.load();
   publish();
 
   return {

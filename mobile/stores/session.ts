@@ -34,13 +34,17 @@ export function createSession(api: Api, device: Device): Session {
   const show = (stage: Stage): void => store.setState(stage, true);
   let current: SignedInSession | undefined;
 
+  /** True for a tab that slept while another signed out or in. */
+  const isReplaced = async (): Promise<boolean> =>
+    (await device.vault.read()) !== (current?.token ?? null);
+
   async function enter(token: string, saved: SavedSession): Promise<void> {
     void current?.close();
     const session = signedInSession(token, saved, {
       api,
       device,
       show,
-      onEnded: () => void leave(true),
+      onEnded: async () => ((await isReplaced()) ? restore() : leave(true)),
     });
     current = session;
     await session.start();
@@ -68,7 +72,8 @@ export function createSession(api: Api, device: Device): Session {
   return {
     store,
     launch() {
-      void restore();
+      // A keychain that cannot be read must not leave the splash up for good.
+      restore().catch(() => show({ name: 'signedOut', ended: false }));
       const stopWatching = device.storage.watch((key) => {
         if (key === SESSION_KEY) void restore();
       });
@@ -90,7 +95,10 @@ export function createSession(api: Api, device: Device): Session {
       await saveSession(device.storage, saved);
       await enter(token, saved);
     },
-    refresh: async () => current?.refresh() ?? false,
+    async refresh() {
+      if (await isReplaced()) await restore();
+      return current?.refresh() ?? false;
+    },
     hasUnsentWork: async () => current?.hasUnsentWork() ?? false,
     async signOut() {
       await current?.signOut();

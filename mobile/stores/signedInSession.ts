@@ -69,7 +69,8 @@ export function signedInSession(
 
   async function remember(change: Partial<SavedSession>): Promise<void> {
     saved = { ...saved, ...change };
-    if (!closed) await saveSession(storage, saved);
+    // Another tab may have signed someone else in, without this one hearing of it.
+    if ((await device.vault.read()) === token && !closed) await saveSession(storage, saved);
   }
 
   async function closeRecords(): Promise<void> {
@@ -116,7 +117,7 @@ export function signedInSession(
 
   async function lockOut(reason: Lockout): Promise<void> {
     if (closed) return;
-    if (reason === 'no_session') return onEnded();
+    if (reason === 'no_session') return close().then(onEnded);
     await remember({ check: reason });
     await publish();
     await storage.clear(ALL_CACHES);

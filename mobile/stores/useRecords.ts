@@ -1,14 +1,14 @@
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
 import type { Edit } from '../services/sync/Outbox';
 import type { EditableTable, Rows, Table, TableName } from '../services/sync/tables';
 import { useStudent } from './context';
 import type { RecordsState } from './records';
+import { useSlice } from './useSlice';
 
 const EMPTY: Table = new Map();
 
 export function useRecords<T>(select: (state: RecordsState) => T): T {
-  return useStore(useStudent().records.store, select);
+  return useSlice(useStudent().records.store, select);
 }
 
 export function tableIn<Name extends TableName>(state: RecordsState, name: Name): Table<Name> {

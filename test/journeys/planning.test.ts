@@ -169,3 +169,36 @@ test('a full device is reported, never shown as saved, and the work still goes o
   await page.context().unrouteAll();
   await sees(page, 'Saved');
 });
+
+test('the Planner shows a task that was added while it was out of sight', async () => {
+  const maya = await world.addStudent();
+  const page = await inSection(maya, 'Planner');
+  await addTask(page, 'First');
+  await tick(page, 'First').click();
+  await expect(heading(page, 'Done')).toBeVisible();
+
+  await button(page, 'Go back').click();
+  await link(page, 'Hub').click();
+  await button(page, /No tasks for today/).click();
+  await page.keyboard.type('Second\n');
+  await expect.poll(tasksOf(maya)).toHaveLength(2);
+  await button(page, 'Open Planner').click();
+  await expect(heading(page, 'Planner')).toBeVisible();
+  await expect(tick(page, 'Second')).toBeVisible({ timeout: 5000 });
+});
+
+test('a task that a web filter blocks holds up nothing behind it', async () => {
+  const maya = await world.addStudent();
+  const page = await inSection(maya, 'Planner');
+  await page
+    .context()
+    .route('**/api/tasks/*', (route) =>
+      route.request().postData().includes('Blocked')
+        ? route.fulfill({ status: 403, body: 'Filtered' })
+        : route.continue(),
+    );
+  await addTask(page, 'Blocked');
+  await addTask(page, 'Harmless');
+  await expect.poll(tasksOf(maya)).toMatchObject([{ title: 'Harmless' }]);
+  await expect(tick(page, 'Blocked')).toBeVisible();
+});

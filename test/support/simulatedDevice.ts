@@ -2,6 +2,7 @@ import { vi } from 'vitest';
 import { Unreachable } from '@fivefold/mobile/services/api/Api';
 import { httpApi } from '@fivefold/mobile/services/api/httpApi';
 import { createSession } from '@fivefold/mobile/stores/session';
+import { memoryDevice } from './memoryDevice';
 
 /** Wraps every call of an API, however deeply it is nested. */
 function through(api, carry) {
@@ -13,22 +14,7 @@ function through(api, carry) {
 
 /** The app's real session and sync code, with storage in memory and a network that misbehaves on request. */
 export async function simulatedDevice(world, { token, email, accountId }, { clockError = 0 } = {}) {
-  const stored = new Map();
-  const size = () => [...stored.values()].join('').length;
-  let capacity = Infinity;
-  const under = (prefix) => [...stored].filter(([key]) => key.startsWith(prefix));
-  const device = {
-    now: () => world.clock().getTime() + clockError,
-    vault: { read: async () => token, save: async () => {}, forget: async () => {} },
-    storage: {
-      read: async (prefix) => under(prefix),
-      write: async (key, value) =>
-        size() + value.length <= capacity && Boolean(stored.set(key, value)),
-      remove: async (keys) => keys.forEach((key) => stored.delete(key)),
-      clear: async (prefix) => under(prefix).forEach(([key]) => stored.delete(key)),
-      watch: () => () => {},
-    },
-  };
+  const device = memoryDevice(token, () => world.clock().getTime() + clockError);
 
   const delayed = [];
   const lost = () => Promise.reject(new Unreachable());
@@ -55,7 +41,7 @@ export async function simulatedDevice(world, { token, email, accountId }, { cloc
     stop: () => stop(),
     shows: (table, id) => records().store.getState().tables[table]?.get(id),
     unsent: () => records().store.getState().unsent,
-    fillUp: () => (capacity = size()),
+    fillUp: device.fillUp,
     sync(kind) {
       network = kind;
       return session.refresh();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { relativeDay } from '@fivefold/core/dateWords';
-import { plural } from '@fivefold/core/text';
+import { plural, unbroken } from '@fivefold/core/text';
 import IconSquare from '../../components/IconSquare';
 import ListRow from '../../components/ListRow';
 import Pill, { type PillProps } from '../../components/Pill';
@@ -32,7 +32,8 @@ export default function HomeworkRow({ item }: HomeworkRowProps): ReactElement {
   const due = set.dueAt
     ? `Due ${relativeDay(clock.lastDayBefore(set.dueAt), today)}`
     : 'No due date';
-  const toDo = `${due} · ${answered > 0 ? `${answered} of ${total}` : plural(total, 'question')}`;
+  const size = answered > 0 ? `${answered} of ${total}` : plural(total, 'question');
+  const toDo = `${due} · ${unbroken(size)}`;
   const result = waiting > 0 ? 'Waiting to be marked' : `${correct} of ${total} right`;
 
   return (

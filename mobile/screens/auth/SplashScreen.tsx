@@ -6,6 +6,7 @@ import Mark from '../../components/Mark';
 export default function SplashScreen(): ReactElement {
   return (
     <View
+      accessible
       role="progressbar"
       aria-label="Fivefold is loading"
       className="flex-1 items-center justify-center bg-page">

@@ -15,7 +15,7 @@ import { SECTION_LOOKS } from '../../config/looks';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useStudent } from '../../stores/context';
 import { closeEditor } from '../../stores/editor';
-import { deleteWithUndo, saveTask, type Task } from '../../stores/planning';
+import { deleteWithUndo, saveTask, useLatest, type Task } from '../../stores/planning';
 import { useToday } from '../../stores/time';
 import { showToast } from '../../stores/toast';
 
@@ -34,7 +34,7 @@ interface TaskModalProps {
 export default function TaskModal({ task }: TaskModalProps): ReactElement {
   const { records, clock } = useStudent();
   const today = useToday();
-  const { id, title = '', dueAt, dimension = null, done = false } = task;
+  const { id, title = '', dueAt, dimension = null, done = false } = useLatest('tasks', task);
   const { control, handleSubmit } = useForm({
     resolver,
     defaultValues: { title, day: dueAt ? clock.dayOf(dueAt) : null, dimension },

@@ -11,7 +11,7 @@ import TickBox from '../../components/TickBox';
 import { DIMENSION_LOOKS } from '../../config/looks';
 import { useStudent } from '../../stores/context';
 import { editTask } from '../../stores/editor';
-import { saveTask, useLatestTask, type Task } from '../../stores/planning';
+import { saveTask, useLatest, type Task } from '../../stores/planning';
 import { useToday } from '../../stores/time';
 import { useRefusal } from '../../stores/useRecords';
 
@@ -22,7 +22,7 @@ interface TaskRowProps {
 export default memo(function TaskRow({ item }: TaskRowProps): ReactElement {
   const { records, clock } = useStudent();
   const today = useToday();
-  const task = useLatestTask(item);
+  const task = useLatest('tasks', item);
   const refusal = useRefusal('tasks', task.id);
   const { title, dueAt, dimension, done } = task;
 

@@ -1,6 +1,6 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import type { Attempt } from '../../hooks/useAttempt';
-import { useResendWhenExtended, type Sitting } from '../../stores/questionnaire';
+import { useLateAnswers, type Sitting } from '../../stores/questionnaire';
 import OpeningStep from './OpeningStep';
 import ReviewStep from './ReviewStep';
 import StatementStep from './StatementStep';
@@ -26,7 +26,7 @@ interface StepsProps {
 }
 
 export default function Steps({ sitting, submit, onClose }: StepsProps): ReactElement {
-  useResendWhenExtended(sitting.cycle);
+  useLateAnswers(sitting.cycle);
   // Until the student acts, the place follows the draft, which another device may have moved on.
   const [chosen, setPlace] = useState<Place>();
   const place = chosen ?? whereTheyStopped(sitting);

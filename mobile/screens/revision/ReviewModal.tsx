@@ -6,7 +6,7 @@ import ConfirmModal from '../../components/ConfirmModal';
 import { SECTION_LOOKS } from '../../config/looks';
 import { useStudent } from '../../stores/context';
 import { closeEditor } from '../../stores/editor';
-import { saveTopic, type Topic } from '../../stores/planning';
+import { saveTopic, useLatest, type Topic } from '../../stores/planning';
 import { useToday } from '../../stores/time';
 import ConfidencePicker from './ConfidencePicker';
 
@@ -18,7 +18,7 @@ export default function ReviewModal({ topic }: ReviewModalProps): ReactElement {
   const { records } = useStudent();
   const today = useToday();
   const [confidence, setConfidence] = useState(topic.confidence);
-  const reviewed = { ...topic, confidence, lastReviewedAt: today };
+  const reviewed = { ...useLatest('topics', topic), confidence, lastReviewedAt: today };
 
   function save(): void {
     void saveTopic(records, reviewed);

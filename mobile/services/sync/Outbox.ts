@@ -11,6 +11,8 @@ interface StoredEdit {
 export interface Edit extends StoredEdit {
   key: string;
   onDevice: 'writing' | 'written' | 'noRoom';
+  /** How often sending it has failed since launch. */
+  failures?: number;
 }
 
 interface OutboxHooks {
@@ -74,6 +76,10 @@ export class Outbox {
   async setRefusal({ key }: Edit, refusal: string | undefined): Promise<void> {
     const edit = this.amend(key, { refusal });
     if (edit) await this.write(edit);
+  }
+
+  noteFailure(edits: Edit[]): void {
+    for (const { key, failures = 0 } of edits) this.amend(key, { failures: failures + 1 });
   }
 
   private amend(key: string, change: Partial<Edit>): Edit | undefined {

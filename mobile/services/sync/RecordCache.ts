@@ -1,5 +1,6 @@
 import { dequal } from 'dequal';
-import type { DeviceStorage, StoredEntry } from '../Device';
+import { groupBy } from '@fivefold/core/sorting';
+import type { DeviceStorage } from '../Device';
 import type { Rows, RowsByTable, Table, TableName } from './tables';
 
 type Row = Rows[TableName];
@@ -19,12 +20,20 @@ export class RecordCache {
     readonly prefix: string,
   ) {}
 
-  /** Takes in stored parts: at launch, or as another tab writes them. */
-  absorb(entries: StoredEntry[]): void {
-    for (const [key, value] of entries) {
-      const name = key.slice(this.prefix.length, key.lastIndexOf('/')) as TableName;
-      this.put(name, this.mergedWith(name, JSON.parse(value) as Row[]));
+  /** A table that has lost a part counts as never fetched, so that a gap is not shown as the truth. */
+  async load(): Promise<void> {
+    const stored = groupBy(await this.storage.read(this.prefix), ([key]) => this.tableOf(key));
+    for (const [name, parts] of stored) {
+      if (parts.length < PARTS) continue;
+      const rows = parts.flatMap(([, value]) => JSON.parse(value) as Row[]);
+      this.put(name, this.mergedWith(name, rows));
     }
+  }
+
+  /** Takes in a part that another tab wrote. */
+  absorb(key: string, value: string): void {
+    const name = this.tableOf(key);
+    this.put(name, this.mergedWith(name, JSON.parse(value) as Row[]));
   }
 
   merge(rows: RowsByTable): Promise<unknown> {
@@ -51,6 +60,10 @@ export class RecordCache {
     return largest !== undefined;
   }
 
+  private tableOf(key: string): TableName {
+    return key.slice(this.prefix.length, key.lastIndexOf('/')) as TableName;
+  }
+
   private mergedWith(name: TableName, rows: Row[]): Table {
     const next = new Map(this.tables[name]);
     for (const row of rows) next.set(row.id, later(next.get(row.id), row));
@@ -63,9 +76,11 @@ export class RecordCache {
   ): Promise<unknown> {
     const writes = (Object.entries(rows) as [TableName, Row[]][]).flatMap(([name, incoming]) => {
       const table = build(name, incoming);
-      return [...this.put(name, table)].map((part) => {
+      return [...this.put(name, table)].map(async (part) => {
         const inPart = [...table.values()].filter(({ id }) => partOf(id) === part);
-        return this.storage.write(`${this.prefix}${name}/${part}`, JSON.stringify(inPart));
+        const key = `${this.prefix}${name}/${part}`;
+        if (!(await this.storage.write(key, JSON.stringify(inPart))))
+          await this.storage.remove([key]);
       });
     });
     return Promise.all(writes);
@@ -75,7 +90,7 @@ export class RecordCache {
   private put(name: TableName, next: Table): Set<number> {
     const held = this.tables[name];
     // Even an empty table is stored, to tell it from one never fetched.
-    const changed = new Set<number>(held ? [] : [0]);
+    const changed = new Set<number>(held ? [] : Array(PARTS).keys());
     for (const id of [...next.keys(), ...(held?.keys() ?? [])]) {
       if (next.get(id) !== held?.get(id)) changed.add(partOf(id));
     }

@@ -1,4 +1,5 @@
 import { Refusal } from '@fivefold/core/refusals';
+import { ascending } from '@fivefold/core/sorting';
 import type { StudentApi } from '../api/Api';
 import { WRITERS } from './features';
 import type { Edit, Outbox } from './Outbox';
@@ -25,7 +26,9 @@ function isFinal(error: unknown): error is Refusal {
 /** Sends until nothing waits. Rejects when sending has to pause. */
 export async function sendOutbox(sending: Sending): Promise<void> {
   while (!sending.signal.aborted) {
-    const [first, ...rest] = sending.outbox.latest().filter((edit) => !edit.refusal);
+    const waiting = sending.outbox.latest().filter((edit) => !edit.refusal);
+    // An edit that keeps failing, as when a web filter dislikes its words, goes behind the rest.
+    const [first, ...rest] = ascending(waiting, ({ failures = 0 }) => failures);
     if (!first) return;
     const companions = rest.filter(
       (edit) => edit.table === first.table && batchOf(edit) === batchOf(first),
@@ -43,7 +46,10 @@ async function sendBatch(sending: Sending, first: Edit, companions: Edit[]): Pro
     await cache.merge(await writer.send(api, [first.row, ...companions.map(({ row }) => row)]));
     await outbox.settle(batch);
   } catch (error) {
-    if (!isFinal(error)) throw error;
+    if (!isFinal(error)) {
+      outbox.noteFailure(batch);
+      throw error;
+    }
     if (companions.length > 0) {
       // One by one, so that only the edit at fault is set aside.
       for (const edit of batch) await sendBatch(sending, edit, []);
