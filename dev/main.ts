@@ -30,7 +30,7 @@ async function main(): Promise<void> {
   await refuseRealSchools(asFound);
   await asFound.pool.end();
   const database = await openMigrated(databaseUrl);
-  await seedDemo(database.db);
+  await seedDemo(database);
 
   const expoPort = await freePort();
   const expo = startExpo({ port: expoPort, serverPort: port, forPhone });

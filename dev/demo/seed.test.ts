@@ -6,8 +6,8 @@ import { refuseRealSchools, seedDemo } from './seed';
 const world = await startWorld();
 
 test('the demo is seeded once, gives each login its story, and stays out of a real school’s database', async () => {
-  await seedDemo(world.db);
-  await seedDemo(world.db);
+  await seedDemo(world);
+  await seedDemo(world);
 
   const stories = Object.values(LOGINS).map(async ({ email }) => {
     const { call } = await world.signIn(email);

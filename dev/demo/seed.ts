@@ -1,3 +1,4 @@
+import type { Student } from '@fivefold/server/auth/sessions';
 import { scheduleCycle } from '@fivefold/server/cycles/scheduling';
 import { atomically, type Database, type Queries } from '@fivefold/server/database/connection';
 import { submit } from '@fivefold/server/questionnaire/submit';
@@ -43,16 +44,17 @@ export async function refuseRealSchools({ pool }: Database): Promise<void> {
 }
 
 /** Fills a database that has no schools with the demo ones. */
-export async function seedDemo(db: Queries): Promise<void> {
-  if ((await listSchools(db)).length > 0) return;
-  await atomically(db, async (tx) => {
-    await seedLarkfield(tx);
+export async function seedDemo(database: Database): Promise<void> {
+  if ((await listSchools(database.db)).length > 0) return;
+  const maya = await atomically(database.db, async (tx) => {
     await seedHarbour(tx);
     await giveDemoPassword(tx, LOGINS.sam.email);
+    return seedLarkfield(tx);
   });
+  await seedCycles(database, maya);
 }
 
-async function seedLarkfield(db: Queries): Promise<void> {
+async function seedLarkfield(db: Queries): Promise<Student> {
   const { id } = await addSchool(db, LARKFIELD);
   const maya = await addDemoStudent(db, id, {
     email: LOGINS.maya.email,
@@ -65,16 +67,25 @@ async function seedLarkfield(db: Queries): Promise<void> {
     yearGroup: 'Year 7',
   });
 
+  await seedAssignments(db, maya);
+  await seedPlans(db, maya.id);
+  return maya;
+}
+
+async function seedCycles(database: Database, maya: Student): Promise<void> {
   for (const { daysAgo, scores } of MAYAS_REPORTS) {
-    const cycle = await scheduleCycle(db, id, {
+    const cycle = await scheduleCycle(database.db, maya.schoolId, {
       opensAt: at(-daysAgo - 2, 8),
       closesAt: at(-daysAgo + 5, 16),
     });
-    await submit(db, maya, { cycleId: cycle.id, answers: answersScoring(scores) }, at(-daysAgo, 9));
+    await submit(
+      database,
+      maya,
+      { cycleId: cycle.id, answers: answersScoring(scores) },
+      at(-daysAgo, 9),
+    );
   }
-  await scheduleCycle(db, id, { opensAt: at(-2, 8), closesAt: at(12, 16) });
-  await seedAssignments(db, maya);
-  await seedPlans(db, maya.id);
+  await scheduleCycle(database.db, maya.schoolId, { opensAt: at(-2, 8), closesAt: at(12, 16) });
 }
 
 async function seedHarbour(db: Queries): Promise<void> {

@@ -10,9 +10,8 @@ import {
 import { Dialog, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Look } from '../config/looks';
-import { useLayout, useTheme } from '../hooks/display';
-import AppText from './AppText';
-import IconSquare from './IconSquare';
+import { useTheme } from '../hooks/display';
+import IconHeading from './IconHeading';
 
 const MARGIN = 16;
 const WIDEST = 460;
@@ -32,7 +31,6 @@ export default function AppModal({
   children,
 }: AppModalProps): ReactElement {
   const { card } = useTheme();
-  const { cramped } = useLayout();
   const { top, bottom } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const [aboveKeyboard, setAboveKeyboard] = useState(height);
@@ -56,12 +54,7 @@ export default function AppModal({
         <Dialog visible onDismiss={onDismiss} style={frame}>
           <ScrollView keyboardShouldPersistTaps="handled">
             <View className="gap-4 px-5 pb-5">
-              <View className="flex-row items-center gap-3">
-                {!cramped && <IconSquare {...look} />}
-                <AppText variant="heading" level={2} className="flex-1">
-                  {title}
-                </AppText>
-              </View>
+              <IconHeading {...look} title={title} />
               {children}
             </View>
           </ScrollView>

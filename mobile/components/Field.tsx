@@ -83,7 +83,7 @@ export default function Field<Values extends FieldValues>({
         scrollEnabled={input.multiline ? false : undefined}
         textAlignVertical={input.multiline ? 'top' : undefined}
         // A one-line input reaches up behind its label, so that the whole height takes a tap.
-        className={`px-0 font-medium text-[1rem] text-ink web:placeholder:text-muted ${input.multiline ? 'min-h-24 py-1.5 leading-[1.4] web:[field-sizing:content]' : '-mb-3 -mt-7 pb-3 pt-7.5'}`}
+        className={`px-0 font-medium text-[1rem] text-ink web:!text-ink web:placeholder:text-muted ${input.multiline ? 'min-h-24 py-1.5 leading-[1.4] web:[field-sizing:content]' : '-mb-3 -mt-7 pb-3 pt-7.5'}`}
         {...input}
       />
     </FieldFrame>

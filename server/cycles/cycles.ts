@@ -14,16 +14,12 @@ export async function listCycles(db: Queries, schoolId: string, now: Date): Prom
 }
 
 /** Another school's cycle is refused exactly like one that does not exist. */
-export async function schoolsCycle(
-  db: Queries,
-  schoolId: string,
-  cycleId: string,
-  now: Date,
-): Promise<Cycle> {
-  const cycles = await listCycles(db, schoolId, now);
-  const cycle = cycles.find(({ id }) => id === cycleId.toLowerCase());
-  if (!cycle) throw new Refusal('not_found', 'That cycle could not be found');
-  return cycle;
+export async function requireOwnCycle(db: Queries, schoolId: string, id: string): Promise<void> {
+  await db
+    .selectFrom('cycles')
+    .select('id')
+    .where((eb) => eb.and({ id, schoolId }))
+    .executeTakeFirstOrThrow(() => new Refusal('not_found', 'That cycle could not be found'));
 }
 
 export async function cycleByNumber(

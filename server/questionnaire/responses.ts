@@ -1,5 +1,8 @@
 import { CompiledQuery } from 'kysely';
+import { Refusal } from '@fivefold/core/refusals';
 import type { QuestionnaireResponse } from '@fivefold/core/shapes/questionnaire';
+import type { Student } from '../auth/sessions';
+import { requireOwnCycle } from '../cycles/cycles';
 import type { Queries } from '../database/connection';
 
 const iso = (time: string): string =>
@@ -27,11 +30,28 @@ const FIND_RESPONSE = `
 
 export async function findResponse(
   db: Queries,
-  studentId: string,
+  student: Student,
   cycleId: string,
 ): Promise<QuestionnaireResponse | null> {
+  await requireOwnCycle(db, student.schoolId, cycleId);
   const { rows } = await db.executeQuery<{ json: string }>(
-    CompiledQuery.raw(FIND_RESPONSE, [studentId, cycleId]),
+    CompiledQuery.raw(FIND_RESPONSE, [student.id, cycleId]),
   );
   return rows[0] ? (JSON.parse(rows[0].json) as QuestionnaireResponse) : null;
+}
+
+/** A condition on `cycles`, in a statement whose $2 is the school, $3 the cycle and $4 the time now. */
+export function inTimeForCycle(madeAt: string): string {
+  return `id = $3 and school_id = $2 and opens_at <= $4 and ${madeAt} < closes_at`;
+}
+
+/** Explains a write that changed nothing: the response is locked, or the cycle is not open to them. */
+export async function submittedOrRefuse(
+  db: Queries,
+  student: Student,
+  cycleId: string,
+): Promise<QuestionnaireResponse> {
+  const response = await findResponse(db, student, cycleId);
+  if (response?.state !== 'submitted') throw new Refusal('cycle_closed');
+  return response;
 }

@@ -7,7 +7,6 @@ import {
   Report,
   Submission,
 } from '@fivefold/core/shapes/questionnaire';
-import { schoolsCycle } from '../cycles/cycles';
 import type { Routes } from '../parts';
 import { STATEMENTS } from '../programme/statements';
 import { findResponse } from './responses';
@@ -26,10 +25,10 @@ export const questionnaireRoutes: Routes = async (api, parts) => {
         response: { 200: Draft },
       },
     },
-    async ({ student, query: { cycleId } }) => {
-      await schoolsCycle(db, student.schoolId, cycleId, clock());
-      return { items: STATEMENTS, response: await findResponse(db, student.id, cycleId) };
-    },
+    async ({ student, query: { cycleId } }) => ({
+      items: STATEMENTS,
+      response: await findResponse(db, student, cycleId),
+    }),
   );
 
   api.put(
@@ -57,6 +56,6 @@ export const questionnaireRoutes: Routes = async (api, parts) => {
         response: { 200: Report },
       },
     },
-    ({ student, body }) => submit(db, student, body, clock()),
+    ({ student, body }) => submit(parts, student, body, clock()),
   );
 };

@@ -1,11 +1,10 @@
 import { Refusal } from '@fivefold/core/refusals';
 import type { DraftSave } from '@fivefold/core/shapes/questionnaire';
 import type { Student } from '../auth/sessions';
-import { schoolsCycle } from '../cycles/cycles';
 import type { Database } from '../database/connection';
 import { onConflictLatestWins, stampValues } from '../database/latestWins';
 import { requireKnownItems } from './answerChecks';
-import { findResponse, SELECT_RESPONSE_JSON } from './responses';
+import { inTimeForCycle, SELECT_RESPONSE_JSON, submittedOrRefuse } from './responses';
 
 // The busiest call in Fivefold, so it is a single prepared statement. Touching the response's row
 // makes it wait for a submit in flight, and then find the response locked.
@@ -13,7 +12,7 @@ export const SAVE_DRAFT = `
   with in_time as (
     select edit.*
     from cycles, unnest($5::text[], $6::smallint[], $7::timestamptz[]) edit (item_id, value, stamp)
-    where id = $3 and school_id = $2 and opens_at <= $4 and least(stamp, $4) < closes_at
+    where ${inTimeForCycle('least(stamp, $4)')}
   ), response as (
     insert into responses (student_id, cycle_id) select $1, $3 where exists (select from in_time)
     on conflict (student_id, cycle_id) do update set submitted_at = null
@@ -60,11 +59,5 @@ export async function saveDraft(
       stamps,
     ],
   });
-  if (rows[0]) return rows[0].json;
-
-  // Nothing was saved: the cycle is not theirs, the response is locked, or no answer was in time.
-  await schoolsCycle(db, student.schoolId, cycleId, now);
-  const response = await findResponse(db, student.id, cycleId);
-  if (response?.state === 'submitted') return JSON.stringify(response);
-  throw new Refusal('cycle_closed');
+  return rows[0]?.json ?? JSON.stringify(await submittedOrRefuse(db, student, cycleId));
 }

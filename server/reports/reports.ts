@@ -1,40 +1,24 @@
 import type { SelectQueryBuilder } from 'kysely';
-import { perDimension } from '@fivefold/core/dimensions';
+import { perDimension, type PerDimension } from '@fivefold/core/dimensions';
 import type { Scores } from '@fivefold/core/scoring';
-import type { Cycle, Report } from '@fivefold/core/shapes/questionnaire';
+import type { Report } from '@fivefold/core/shapes/questionnaire';
 import type { Queries } from '../database/connection';
 import type { Tables } from '../database/tables';
 import { activityById } from '../programme/activities';
 import { coachingFor, type Coaching } from '../programme/coaching';
 
-/** The words are copied in, so that a Report reads the same after the programme is reworded. */
-export async function createReport(
-  db: Queries,
-  studentId: string,
-  cycle: Cycle,
+/** The words are stored with the Report, so that it reads the same after the programme is reworded. */
+export function writeReport(
   scores: Scores,
-  createdAt: Date,
-): Promise<Report> {
-  const words = (pick: (coaching: Coaching) => unknown): string =>
-    JSON.stringify(perDimension((dimension) => pick(coachingFor(dimension, scores[dimension]))));
-
-  const report = await db
-    .insertInto('reports')
-    .values({
-      studentId,
-      cycleId: cycle.id,
-      scores: JSON.stringify(scores),
-      coachingText: words(({ text }) => text),
-      questions: words(({ question }) => question),
-      suggestions: words(({ activityId }) => ({
-        activityId,
-        title: activityById(activityId).title,
-      })),
-      createdAt,
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  return { ...report, cycleNumber: cycle.number };
+): Pick<Report, 'scores' | 'coachingText' | 'questions' | 'suggestions'> {
+  const words = <T>(pick: (coaching: Coaching) => T): PerDimension<T> =>
+    perDimension((dimension) => pick(coachingFor(dimension, scores[dimension])));
+  return {
+    scores,
+    coachingText: words(({ text }) => text),
+    questions: words(({ question }) => question),
+    suggestions: words(({ activityId }) => ({ activityId, title: activityById(activityId).title })),
+  };
 }
 
 function reportsOf(

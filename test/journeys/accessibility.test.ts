@@ -5,7 +5,7 @@ import { expect, LAPTOP, PHONE, startJourneys } from '../support/journey';
 import { tour } from '../support/tour';
 
 const { world, openDevice } = await startJourneys();
-await seedDemo(world.db);
+await seedDemo(world);
 beforeEach(() => world.db.deleteFrom('responses').where('submittedAt', 'is', null).execute());
 
 const A_LONG_WALK = 240_000;

@@ -60,7 +60,7 @@ test('the Report compares cycles, switches between nine, and reads offline', asy
       world.at(opens + DAY),
     );
     const answers = answersScoring({ V: number, E: 7, S: 4, P: number % 2 ? 8 : 5, A: 10 });
-    await submit(world.db, maya, { cycleId, answers }, new Date(world.at(opens)));
+    await submit(world, maya, { cycleId, answers }, new Date(world.at(opens)));
   }
   const page = await signedIn(maya);
   await offlineReady(page);

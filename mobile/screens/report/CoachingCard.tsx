@@ -9,6 +9,7 @@ import { useLayout, useTheme } from '../../hooks/display';
 import { useGo } from '../../navigation/useGo';
 import type { DimensionWords } from './reportWords';
 import ScoreOutOfTen from './ScoreOutOfTen';
+import ThinkAbout from './ThinkAbout';
 
 export default function CoachingCard({
   dimension,
@@ -40,12 +41,7 @@ export default function CoachingCard({
         <ScoreOutOfTen score={score} color={text} />
       </View>
       <AppText className="grow">{coaching}</AppText>
-      <View className="gap-0.5 rounded-xl p-3" style={{ backgroundColor: tint }}>
-        <AppText variant="eyebrow" color={text}>
-          Think about
-        </AppText>
-        <AppText variant="strong">{question}</AppText>
-      </View>
+      <ThinkAbout question={question} ground={tint} accent={text} />
       <TextLink
         label={`${name} activities`}
         color={text}

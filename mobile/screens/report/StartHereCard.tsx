@@ -1,6 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import HeroCard from '../../components/HeroCard';
 import TextLink from '../../components/TextLink';
@@ -9,6 +7,7 @@ import { useTheme } from '../../hooks/display';
 import { useGo } from '../../navigation/useGo';
 import type { DimensionWords } from './reportWords';
 import ScoreOutOfTen from './ScoreOutOfTen';
+import ThinkAbout from './ThinkAbout';
 
 export default function StartHereCard({
   dimension,
@@ -32,14 +31,7 @@ export default function StartHereCard({
       subtitle={change}
       detail={coaching}
       trailing={<ScoreOutOfTen score={score} color={onGradient} />}>
-      <View className="gap-0.5 rounded-xl p-3" style={{ backgroundColor: pane }}>
-        <AppText variant="eyebrow" color={onGradient}>
-          Think about
-        </AppText>
-        <AppText variant="strong" color={onGradient}>
-          {question}
-        </AppText>
-      </View>
+      <ThinkAbout question={question} ground={pane} accent={onGradient} color={onGradient} />
       <Button
         label={`Try: ${suggestion.title}`}
         kind="hero"

@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { DELETION_DELAY_DAYS } from '@fivefold/core/limits';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
-import IconSquare from '../../components/IconSquare';
+import IconHeading from '../../components/IconHeading';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import { PRIVACY_LOOK, type Look } from '../../config/looks';
-import { useLayout } from '../../hooks/display';
 
 const TOPICS: (Look & { title: string; words: string })[] = [
   {
@@ -56,7 +54,6 @@ const TOPICS: (Look & { title: string; words: string })[] = [
 
 export default function PrivacyScreen(): ReactElement {
   const navigation = useNavigation();
-  const { cramped } = useLayout();
   return (
     <Screen>
       <ScreenHeader
@@ -67,12 +64,7 @@ export default function PrivacyScreen(): ReactElement {
       />
       {TOPICS.map(({ title, words, ...look }) => (
         <Card key={title} className="gap-2 p-3.5">
-          <View className="flex-row items-center gap-3">
-            {!cramped && <IconSquare {...look} />}
-            <AppText variant="heading" level={2} className="flex-1">
-              {title}
-            </AppText>
-          </View>
+          <IconHeading {...look} title={title} />
           <AppText>{words}</AppText>
         </Card>
       ))}

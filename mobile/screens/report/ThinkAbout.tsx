@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import AppText from '../../components/AppText';
+
+interface ThinkAboutProps {
+  question: string;
+  ground: string;
+  accent: string;
+  color?: string;
+}
+
+export default function ThinkAbout({
+  question,
+  ground,
+  accent,
+  color,
+}: ThinkAboutProps): ReactElement {
+  return (
+    <View className="gap-0.5 rounded-xl p-3" style={{ backgroundColor: ground }}>
+      <AppText variant="eyebrow" color={accent}>
+        Think about
+      </AppText>
+      <AppText variant="strong" color={color}>
+        {question}
+      </AppText>
+    </View>
+  );
+}
