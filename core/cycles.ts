@@ -8,7 +8,7 @@ export function cycleState(
   return now < Date.parse(cycle.closesAt) ? 'open' : 'closed';
 }
 
-export interface CyclesAround extends CurrentCycles {
+interface CyclesAround extends CurrentCycles {
   previous: Cycle | null;
 }
 

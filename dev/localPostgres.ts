@@ -6,7 +6,7 @@ const { env } = process;
 const user = env.PGUSER ?? userInfo().username;
 
 /** A database on the server that DATABASE_URL names or, without it, on this computer's socket. */
-export function databaseUrl(name: string): string {
+function databaseUrl(name: string): string {
   if (env.DATABASE_URL) return Object.assign(new URL(env.DATABASE_URL), { pathname: name }).href;
   const port = env.PGPORT ?? '5432';
   const debian = '/var/run/postgresql';

@@ -1,3 +1,4 @@
+import './services/preloadFonts.web';
 import { registerRootComponent } from 'expo';
 import { SECOND } from '@fivefold/core/durations';
 import createApp from './App';

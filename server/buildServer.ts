@@ -19,14 +19,6 @@ export function buildServer(parts: Parts): FastifyInstance {
     frameworkErrors: answerError,
   });
 
-  // Many clients name JSON on every request, even one with no body.
-  const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    (request, body, done) => (body ? parseJson(request, body, done) : done(null)),
-  );
-
   app.setErrorHandler(answerError);
   // The route's pattern, never the address asked for or the caller's: those identify a child.
   app.addHook('onResponse', ({ log, method, routeOptions }, reply, done) => {

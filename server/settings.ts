@@ -3,7 +3,7 @@ import type { Gateway } from './notifications/gateway';
 import type { VapidDetails } from './notifications/webPush';
 import type { OpenIdClient } from './providers/openId';
 
-export interface Settings {
+interface Settings {
   databaseUrl: string;
   host: string;
   port: number;

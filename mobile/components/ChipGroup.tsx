@@ -7,7 +7,7 @@ import AppText from './AppText';
 import Icon from './Icon';
 import RadioGroup from './RadioGroup';
 
-export interface ChipLook extends Partial<Look> {
+interface ChipLook extends Partial<Look> {
   label: string;
 }
 

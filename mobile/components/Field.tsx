@@ -12,7 +12,7 @@ import { useTheme } from '../hooks/display';
 import FieldFrame from './FieldFrame';
 import IconButton from './IconButton';
 
-export interface FieldProps<Values extends FieldValues> extends TextInputProps {
+interface FieldProps<Values extends FieldValues> extends TextInputProps {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
   label: string;

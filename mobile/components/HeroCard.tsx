@@ -6,7 +6,7 @@ import AppText from './AppText';
 import GradientPanel from './GradientPanel';
 import IconSquare from './IconSquare';
 
-export interface HeroCardProps extends Look {
+interface HeroCardProps extends Look {
   eyebrow: string;
   title: string;
   subtitle?: string;

@@ -1,14 +1,12 @@
 import createIconSet from '@expo/vector-icons/createIconSet';
 import { memo, type ReactElement } from 'react';
 import glyphs from '../assets/icons.json';
-import iconFont from '../assets/icons.ttf';
+import { FONT_FILES, ICON_FONT } from '../config/fontFiles';
 import type { IconName } from '../config/icons';
 
-const Glyph = createIconSet(glyphs, 'FivefoldIcons', iconFont);
+const Glyph = createIconSet(glyphs, ICON_FONT, FONT_FILES[ICON_FONT]);
 
-export const ICON_FONT = Glyph.font;
-
-interface IconProps {
+export interface IconProps {
   name: IconName;
   color: string;
   size?: number;

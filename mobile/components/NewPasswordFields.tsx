@@ -20,7 +20,7 @@ export default function NewPasswordFields({ onDone }: NewPasswordFieldsProps): R
         name="password"
         label="New password"
         {...NEW_PASSWORD}
-        placeholder={`At least ${MIN_PASSWORD_LENGTH} characters`}
+        placeholder={`${MIN_PASSWORD_LENGTH}+ characters`}
         enterKeyHint="next"
         onSubmitEditing={() => setFocus('again')}
       />

@@ -6,7 +6,7 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import AppText from './AppText';
 import Icon from './Icon';
 
-export interface NoticeProps extends Look {
+interface NoticeProps extends Look {
   title: string;
   detail?: string;
 }

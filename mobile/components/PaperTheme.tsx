@@ -1,13 +1,7 @@
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  PaperProvider,
-  type MD3Theme,
-} from 'react-native-paper';
+import { MD3DarkTheme, MD3LightTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
 import type { IconName } from '../config/icons';
-import { BACKDROP, FONTS, INK, THEMES, type Theme } from '../config/theme';
+import { BACKDROP, INK, type Theme } from '../config/theme';
 import { useTheme } from '../hooks/display';
 import Icon from './Icon';
 
@@ -29,16 +23,11 @@ function paperTheme(theme: Theme): Partial<MD3Theme> {
   const dark = theme.scheme === 'dark';
   return {
     dark,
-    roundness: 16,
-    fonts: configureFonts({ config: { fontFamily: FONTS.bold, fontWeight: 'normal' } }),
     colors: {
       ...(dark ? MD3DarkTheme : MD3LightTheme).colors,
       primary: theme.amber.text,
       surface: theme.card,
       onSurface: theme.ink,
-      inverseSurface: theme.ink,
-      inverseOnSurface: theme.page,
-      inversePrimary: THEMES[dark ? 'light' : 'dark'].amber.text,
       backdrop: BACKDROP,
     },
   };

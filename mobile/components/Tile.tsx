@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Look } from '../config/looks';
 import { INK } from '../config/theme';
-import { useTheme } from '../hooks/display';
+import { useLayout, useTheme } from '../hooks/display';
 import AppText from './AppText';
 import GradientPanel from './GradientPanel';
 import IconSquare from './IconSquare';
@@ -24,6 +24,7 @@ export default function Tile({
   onPress,
 }: TileProps): ReactElement {
   const { onGradient } = useTheme()[hue];
+  const { narrow } = useLayout();
   return (
     <Tappable onPress={onPress} className="grow rounded-card">
       <GradientPanel hue={hue} icon={icon} className="min-h-38 grow justify-between">
@@ -37,8 +38,8 @@ export default function Tile({
             </View>
           )}
         </View>
-        <View className="-mr-2">
-          <AppText variant="heading" color={onGradient}>
+        <View className="-mr-2.5">
+          <AppText variant={narrow ? 'label' : 'heading'} color={onGradient}>
             {title}
           </AppText>
           <AppText variant="caption" color={onGradient}>

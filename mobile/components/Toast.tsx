@@ -9,7 +9,7 @@ import { hideToast, useToast, type ToastContent } from '../stores/toast';
 import AppText from './AppText';
 import TextLink from './TextLink';
 
-// Paper's Snackbar insists on the native animation driver, which browsers lack and warn about.
+// Not Paper's Snackbar, which insists on the native animation driver that browsers lack.
 function Bar({ message, action }: ToastContent): ReactElement {
   const inverse = inverseOf(useTheme());
   useAnnouncement(message);

@@ -7,10 +7,19 @@ interface Layout {
   wide: boolean;
   /** Large text on a small screen: what sat side by side must stack. */
   cramped: boolean;
+  /** A small phone. */
+  narrow: boolean;
+  /** A small phone or laptop, once the browser has taken its share. */
+  short: boolean;
 }
 
 const ThemeContext = createContext(THEMES.light);
-const LayoutContext = createContext<Layout>({ wide: false, cramped: false });
+const LayoutContext = createContext<Layout>({
+  wide: false,
+  cramped: false,
+  narrow: false,
+  short: false,
+});
 
 export const useTheme = (): Theme => use(ThemeContext);
 export const useLayout = (): Layout => use(LayoutContext);
@@ -21,11 +30,13 @@ function browserTextScale(): number {
 
 export function DisplayProvider({ children }: PropsWithChildren): ReactElement {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const widthForText = width / (Platform.OS === 'web' ? browserTextScale() : fontScale);
   const wide = Math.min(width, widthForText) >= 900;
   const cramped = widthForText < 290;
-  const layout = useMemo(() => ({ wide, cramped }), [wide, cramped]);
+  const narrow = widthForText < 385;
+  const short = height < 760;
+  const layout = useMemo(() => ({ wide, cramped, narrow, short }), [wide, cramped, narrow, short]);
 
   return (
     <ThemeContext value={THEMES[scheme]}>

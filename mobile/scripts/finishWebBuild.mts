@@ -1,6 +1,6 @@
 /** Runs after `expo export`: adds the service worker, then compresses each file ahead of time. */
 import { readdir, readFile, writeFile } from 'node:fs/promises';
-import { join, sep } from 'node:path';
+import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { build } from 'esbuild';
@@ -12,31 +12,12 @@ const worker = join(root, 'service-worker.js');
 // Paper's code names the whole icon font, so it is exported, but nothing ever loads it.
 const UNUSED_FONT = 'MaterialCommunityIcons';
 
-async function shippedFiles(kind: RegExp): Promise<string[]> {
-  const files = await readdir(root, { recursive: true });
-  return files.filter((file) => kind.test(file) && !file.includes(UNUSED_FONT));
-}
-
 async function compress(path: string): Promise<void> {
   const bytes = await readFile(path);
   await writeFile(`${path}.br`, await promisify(brotliCompress)(bytes));
   await writeFile(`${path}.gz`, await promisify(gzip)(bytes, { level: 9 }));
 }
 
-/** Without this, the fonts would be asked for only once the app's code had run. */
-async function preloadFonts(): Promise<void> {
-  const links = (await shippedFiles(/\.ttf$/)).map(
-    (font) =>
-      `<link rel="preload" as="font" fetchpriority="low" crossorigin href="/${font.replaceAll(sep, '/')}">`,
-  );
-  const page = join(root, 'index.html');
-  await writeFile(
-    page,
-    (await readFile(page, 'utf8')).replace('</body>', `${links.join('')}</body>`),
-  );
-}
-
-await preloadFonts();
 await build({
   entryPoints: [join(import.meta.dirname, '../serviceWorker/index.ts')],
   outfile: worker,
@@ -53,5 +34,7 @@ await injectManifest({
   dontCacheBustURLsMatching: /[0-9a-f]{32}/,
 });
 
-const compressible = await shippedFiles(/\.(html|js|css|json|svg|ttf)$/);
+const compressible = (await readdir(root, { recursive: true })).filter(
+  (file) => /\.(html|js|css|json|svg|ttf)$/.test(file) && !file.includes(UNUSED_FONT),
+);
 await Promise.all(compressible.map((file) => compress(join(root, file))));

@@ -2,7 +2,7 @@ import { SECOND } from '@fivefold/core/durations';
 
 const LONGEST_WAIT = 30 * SECOND;
 
-export interface RetryingJob {
+interface RetryingJob {
   /** Resolves after a run that began no earlier than this call, whether or not it worked. */
   run(): Promise<void>;
   /** Runs after a delay, unless a run is already planned. */

@@ -2,7 +2,7 @@ import type pg from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
 /** A number of tries in a stretch of time, counted in PostgreSQL so that every copy agrees. */
-export interface Allowance {
+interface Allowance {
   /** Uses one try. False when there was none left. */
   take(key: string): Promise<boolean>;
   restore(key: string): Promise<unknown>;

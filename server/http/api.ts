@@ -36,6 +36,14 @@ const FEATURES: Routes[] = [
 const PRIVATE_DATA = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
 
 export const apiRoutes: Routes = async (api, parts) => {
+  // Many clients name JSON on every request, even one with no body.
+  const parseJson = api.getDefaultJsonParser('error', 'error');
+  api.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body ? parseJson(request, body, done) : done(null)),
+  );
+
   api.addHook('onRequest', (_request, reply, done) => {
     reply.headers(PRIVATE_DATA);
     done();

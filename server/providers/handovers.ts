@@ -2,7 +2,7 @@ import { digest, randomToken } from '../auth/secrets';
 import type { Parts } from '../parts';
 
 /** Something left under a random key, to be taken once before it expires. */
-export interface Handovers<Content> {
+interface Handovers<Content> {
   leave(content: Content): Promise<string>;
   take(key: string): Promise<Content | null>;
 }

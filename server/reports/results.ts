@@ -2,7 +2,7 @@ import type { Scores } from '@fivefold/core/scoring';
 import type { Queries } from '../database/connection';
 import type { RosterEntry } from '../roster/enrol';
 
-export interface Result extends RosterEntry {
+interface Result extends RosterEntry {
   state: 'not started' | 'draft' | 'submitted';
   scores: Scores | null;
 }

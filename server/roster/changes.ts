@@ -7,7 +7,7 @@ export interface RosterLine extends Omit<RosterEntry, 'yearGroup'> {
   row?: number;
 }
 
-export interface KnownStudent extends RosterEntry {
+interface KnownStudent extends RosterEntry {
   schoolId: string;
   rostered: boolean;
 }

@@ -81,6 +81,17 @@ test('the arrow keys move through the scale and leave the statement where it is'
   await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
 });
 
+test('on a small phone, the whole scale shows under every statement', async () => {
+  const page = await atFirstStatement(await world.addStudentInCycle(), {
+    viewport: { width: 320, height: 568 },
+  });
+  for (const { text } of STATEMENTS) {
+    await expect(heading(page, text)).toBeInViewport();
+    await expect(radio(page, 'Strongly agree')).toBeInViewport({ ratio: 1 });
+    await page.keyboard.type('3\n');
+  }
+});
+
 test('the review holds Submit back until a skipped statement is answered', async () => {
   const page = await atLastStatement(await world.addStudentInCycle());
   await button(page, 'Skip for now').click();

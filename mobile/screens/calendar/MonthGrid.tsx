@@ -46,7 +46,7 @@ export default function MonthGrid({ month, describe }: MonthGridProps): ReactEle
     () => (
       <Calendar
         key={month}
-        initialDate={month}
+        current={month}
         firstDay={1}
         hideExtraDays
         customHeader={Weekdays}

@@ -6,7 +6,7 @@ import type { Figure } from '../../components/FigureStrip';
 import { QUESTIONNAIRE_LOOK, type Look } from '../../config/looks';
 import { minutesToFinish, type QuestionnaireState, type Sitting } from '../../stores/questionnaire';
 
-export interface CycleWords extends Look {
+interface CycleWords extends Look {
   eyebrow: string;
   title: string;
   detail?: string;

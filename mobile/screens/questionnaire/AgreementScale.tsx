@@ -6,7 +6,7 @@ import Icon from '../../components/Icon';
 import NumberSquare from '../../components/NumberSquare';
 import RadioGroup from '../../components/RadioGroup';
 import { withAlpha } from '../../config/theme';
-import { useTheme } from '../../hooks/display';
+import { useLayout, useTheme } from '../../hooks/display';
 import { AGREEMENT } from './agreement';
 
 interface OptionProps {
@@ -15,6 +15,7 @@ interface OptionProps {
 }
 
 const Option = memo(function Option({ point, chosen }: OptionProps): ReactElement {
+  const { short } = useLayout();
   const { amber } = useTheme();
   const highlight = {
     borderColor: amber.gradient[1],
@@ -22,7 +23,7 @@ const Option = memo(function Option({ point, chosen }: OptionProps): ReactElemen
   };
   return (
     <View
-      className="min-h-14 flex-row items-center gap-3 rounded-card border-2 border-line bg-card py-1.5 pl-2.5 pr-3.5"
+      className={`flex-row items-center gap-3 rounded-card border-2 border-line bg-card pl-2.5 pr-3.5 ${short ? 'py-0.5' : 'py-2'}`}
       style={chosen && highlight}>
       <NumberSquare number={point} hue={chosen ? 'amber' : undefined} />
       <AppText variant="label" color={chosen ? amber.text : undefined} className="flex-1">
@@ -44,6 +45,8 @@ export default function AgreementScale({
   value,
   onChange,
 }: AgreementScaleProps): ReactElement {
+  // All five must show without scrolling, or the layout would sway the answer.
+  const { short } = useLayout();
   return (
     <RadioGroup
       label={statement}
@@ -52,7 +55,7 @@ export default function AgreementScale({
       onChange={onChange}
       labelOf={(point) => AGREEMENT[point]}
       renderOption={(point, chosen) => <Option point={point} chosen={chosen} />}
-      className="gap-3"
+      className={short ? 'gap-1.5' : 'gap-3'}
       optionClassName="rounded-card"
     />
   );

@@ -37,7 +37,7 @@ export default function StatementStep({
   onClose,
 }: StatementStepProps): ReactElement {
   const student = useStudent();
-  const { wide, cramped } = useLayout();
+  const { wide, cramped, short } = useLayout();
   const { cycle, items, answers, answered } = sitting;
   const answer = answers[item.id];
 
@@ -86,11 +86,14 @@ export default function StatementStep({
         onClose={onClose}
       />
       {/* Room for three lines, so that the scale stays under the thumb from one statement to the next. */}
-      <View className={`min-h-30 justify-center gap-2 ${wide || cramped ? '' : 'max-h-44 grow'}`}>
-        <AppText variant="eyebrow" muted>
-          Thinking about this term
-        </AppText>
-        <AppText variant="statement" level={2} aria-live="polite">
+      <View
+        className={`justify-center gap-2 ${short ? 'min-h-19' : 'min-h-30'} ${wide || cramped ? '' : 'max-h-44 grow'}`}>
+        {!short && (
+          <AppText variant="eyebrow" muted>
+            Thinking about this term
+          </AppText>
+        )}
+        <AppText variant={short ? 'heading' : 'statement'} level={2} aria-live="polite">
           {item.text}
         </AppText>
       </View>

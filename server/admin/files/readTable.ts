@@ -18,7 +18,7 @@ const LENIENT: Options = {
 /** A row's cells by heading, with each heading in `plainHeading` form. */
 export type Cells = ReadonlyMap<string, string>;
 
-export interface TableShape<Item> {
+interface TableShape<Item> {
   isHeader(headings: string[]): boolean;
   /** Finishes the sentence "It needs …". */
   needs: string;
