@@ -20,7 +20,8 @@ import WhileShown from './WhileShown';
 
 const Tabs = createBottomTabNavigator<SectionParams>();
 
-// Phones freeze a hidden section instead: there, hiding it would cut off NativeWind's styles.
+// On phones a hidden section stays live. <Activity> would cut off NativeWind's styles there, and
+// freezeOnBlur can send React into an endless loop.
 const ON_THE_WEB = Platform.OS === 'web';
 
 const QUIET_AFTER = 1.5 * SECOND;
@@ -42,7 +43,7 @@ export default function SectionsNavigator(): ReactElement {
   return (
     <Tabs.Navigator
       backBehavior={ON_THE_WEB ? 'fullHistory' : 'history'}
-      screenOptions={{ headerShown: false, lazy: !settled, freezeOnBlur: true }}
+      screenOptions={{ headerShown: false, lazy: !settled }}
       screenLayout={({ children }) => (ON_THE_WEB ? <WhileShown>{children}</WhileShown> : children)}
       tabBar={({ state }) => {
         const current = state.routeNames[state.index] ?? '';

@@ -2,6 +2,14 @@ import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { chromium } from '@playwright/test';
 
+const UNWANTED_FEATURES = [
+  // These load pages for the address bar, at a second of CPU for every window.
+  'WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup,InitialWebUI,PreloadTopChromeWebUI',
+  // From Playwright's own list, which this one replaces.
+  'MediaRouter,DialMediaRouteProvider,GlobalMediaControls,OptimizationHints,Translate,LensOverlay',
+  'HttpsUpgrades,PaintHolding,DestroyProfileOnBrowserClose,AvoidUnnecessaryBeforeUnloadCheckSync',
+].join();
+
 export function launchChromium() {
   const onPath = process.env.PATH.split(delimiter)
     .flatMap((folder) =>
@@ -10,7 +18,10 @@ export function launchChromium() {
     .find(existsSync);
   const executablePath = process.env.CHROMIUM_PATH ?? onPath;
   if (!executablePath) throw new Error('Put Chromium on the PATH, or set CHROMIUM_PATH.');
-  return chromium.launch({ executablePath, args: ['--disable-gpu', '--disable-quic'] });
+  return chromium.launch({
+    executablePath,
+    args: ['--disable-gpu', '--disable-quic', `--disable-features=${UNWANTED_FEATURES}`],
+  });
 }
 
 export const PHONE = { width: 390, height: 844 };
