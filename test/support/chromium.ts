@@ -5,8 +5,9 @@ import { chromium } from '@playwright/test';
 const UNWANTED_FEATURES = [
   // These load pages for the address bar, at a second of CPU for every window.
   'WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup,InitialWebUI,PreloadTopChromeWebUI',
-  // From Playwright's own list, which this one replaces.
+  // This list replaces Playwright's own, so it must also keep the browser quiet and steady.
   'MediaRouter,DialMediaRouteProvider,GlobalMediaControls,OptimizationHints,Translate,LensOverlay',
+  'NetworkTimeServiceQuerying,AimEnabled,PreconnectToSearch,HttpsFirstBalancedModeAutoEnable',
   'HttpsUpgrades,PaintHolding,DestroyProfileOnBrowserClose,AvoidUnnecessaryBeforeUnloadCheckSync',
 ].join();
 
