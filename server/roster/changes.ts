@@ -23,16 +23,15 @@ const nameWords = (name: string): string[] =>
 
 const yearNumber = (yearGroup?: string | null): number => Number(/\d+/.exec(yearGroup ?? '')?.[0]);
 
-/** A shared surname is not enough: schools reissue addresses such as j.smith. */
+/** One shared name is not enough: schools reissue addresses such as j.smith. */
 function looksLikeSameStudent(line: RosterLine, known: KnownStudent): boolean {
   const [before, after] = [nameWords(known.displayName), nameWords(line.displayName)];
   const [first = '', newFirst = ''] = [before[0], after[0]];
+  const yearsOn = yearNumber(line.yearGroup) - yearNumber(known.yearGroup);
+  if (yearsOn < 0) return before.join() === after.join();
   if (first === newFirst) return true;
   if (!after.some((word) => before.includes(word))) return false;
-  const yearsOn = yearNumber(line.yearGroup) - yearNumber(known.yearGroup);
-  return Number.isNaN(yearsOn)
-    ? first.startsWith(newFirst) || newFirst.startsWith(first)
-    : yearsOn >= 0;
+  return yearsOn >= 0 || first.startsWith(newFirst) || newFirst.startsWith(first);
 }
 
 /** Why the line may not be taken, where it would hand one child's work to another. */

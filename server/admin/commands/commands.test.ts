@@ -69,6 +69,16 @@ test('every bad row is listed, and stops the whole import', async () => {
   expect(await admin`roster list ${maya.slug}`).not.toContain('Good Row');
 });
 
+test('a new surname is a change of name, unless it comes with a lower year', async () => {
+  const { slug, email } = await mayaWithReport();
+  await expect(admin`roster import ${slug} ${roster(`Maya Jones,${email},7`)}`).rejects.toThrow(
+    'belongs to Maya Okafor',
+  );
+  expect(await admin`roster import ${slug} ${roster(`Maya Jones,${email},12`)}`).toContain(
+    '1 changed',
+  );
+});
+
 test('a leaver keeps their work if put back, and their address is not given away until they are erased', async () => {
   const { slug, email, call, reports } = await mayaWithReport();
   await admin`roster remove ${slug} ${email}`;
