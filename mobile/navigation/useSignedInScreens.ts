@@ -1,6 +1,6 @@
 import { reloadAppAsync } from 'expo';
 import { useEffect, useState } from 'react';
-import { retrying } from '../services/retrying';
+import { keepTrying } from '../services/retrying';
 import { useApp } from '../stores/context';
 
 type SignedInModule = typeof import('./SignedInApp');
@@ -20,9 +20,7 @@ export function useSignedInScreens(wanted: boolean): SignedInModule | undefined 
       if (++tries > TRIES_BEFORE_RELOAD && (await session.refresh())) await reloadAppAsync();
       setScreens(await import('./SignedInApp'));
     }
-    const loading = new AbortController();
-    void retrying(load, loading.signal).run();
-    return () => loading.abort();
+    return keepTrying(load);
   }, [wanted, session]);
 
   return screens;

@@ -54,3 +54,10 @@ export function retrying(work: () => Promise<unknown>, signal: AbortSignal): Ret
   signal.addEventListener('abort', cancelPlan);
   return { run, runIn, runAtMostEvery };
 }
+
+/** Starts work that need succeed only once, and gives a way to stop trying. */
+export function keepTrying(work: (signal: AbortSignal) => Promise<unknown>): () => void {
+  const lifetime = new AbortController();
+  void retrying(() => work(lifetime.signal), lifetime.signal).run();
+  return () => lifetime.abort();
+}

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { badgeCount } from '@fivefold/core/badge';
 import type { HomeworkSet, Mark } from '@fivefold/core/shapes/assignments';
 import { ascending, groupBy } from '@fivefold/core/sorting';
@@ -5,6 +6,7 @@ import { SEEN_ROW } from '../services/sync/studySync';
 import { itemRowId } from '../services/sync/tables';
 import { derive } from './derive';
 import type { Records } from './records';
+import { useTimely } from './time';
 import { tableIn, useRecords, useRow, useTable } from './useRecords';
 
 export interface HomeworkEntry {
@@ -103,4 +105,12 @@ export async function markSeen(records: Records, shown: HomeworkEntry[]): Promis
 
 export function isOverdue({ set, finished }: HomeworkEntry, now: number): boolean {
   return !finished && set.dueAt !== null && Date.parse(set.dueAt) <= now;
+}
+
+/** The unfinished sets by due date, and how many at their front are overdue. */
+export function useHomeworkToDo(): { toDo: HomeworkEntry[]; overdue: number } {
+  const homework = useHomework();
+  const toDo = useMemo(() => homework.filter(({ finished }) => !finished), [homework]);
+  const overdue = useTimely((now) => toDo.filter((entry) => isOverdue(entry, now)).length);
+  return { toDo, overdue };
 }

@@ -2,7 +2,7 @@ import { createStore } from 'zustand';
 import { commentMessage, homeworkMessage, type PushMessage } from '@fivefold/core/notifications';
 import { notifier } from '../services/push/notifier';
 import type { PushService } from '../services/push/PushService';
-import { retrying } from '../services/retrying';
+import { keepTrying } from '../services/retrying';
 import type { Rows } from '../services/sync/tables';
 import type { RecordsState } from './records';
 import type { Student } from './signedInSession';
@@ -51,24 +51,23 @@ export function startNotifying(
   { api, records, kept }: Pick<Student, 'api' | 'records' | 'kept'>,
   push: PushService,
 ): () => void {
-  const lifetime = new AbortController();
   const stopLocal = records.store.subscribe((after, before) => {
     for (const message of newsBetween(before, after).slice(0, MOST_AT_ONCE))
       void notifier.show(message);
   });
 
-  async function register(): Promise<void> {
+  async function register(signal: AbortSignal): Promise<void> {
     const setup = await api.pushSetup();
     // Some browsers and builds have no push service at all, so a failure waits for the next launch.
-    const device = !lifetime.signal.aborted && (await push.register(setup, kept).catch(() => null));
-    if (!device || lifetime.signal.aborted) return;
+    const device = !signal.aborted && (await push.register(setup, kept).catch(() => null));
+    if (!device || signal.aborted) return;
     await api.registerDevice(device);
     stopLocal();
   }
-  void retrying(register, lifetime.signal).run();
+  const stopRegistering = keepTrying(register);
 
   return () => {
-    lifetime.abort();
+    stopRegistering();
     stopLocal();
   };
 }

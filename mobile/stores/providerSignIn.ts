@@ -4,7 +4,7 @@ import { Refusal } from '@fivefold/core/refusals';
 import type { Provider, ProviderProblem, Providers } from '@fivefold/core/shapes/auth';
 import { providerBrowser } from '../services/providerBrowser';
 import type { ProviderVisit } from '../services/ProviderVisit';
-import { retrying } from '../services/retrying';
+import { keepTrying } from '../services/retrying';
 import { useApp, type AppStores } from './context';
 import { enter, useKeepSignedIn } from './signIn';
 
@@ -28,11 +28,7 @@ function explain(problem: ProviderProblem, name: string): string {
 export function useProviders(): Provider[] {
   const { api } = useApp();
   const [offered, setOffered] = useState<Providers>();
-  useEffect(() => {
-    const asking = new AbortController();
-    void retrying(() => api.providers().then(setOffered), asking.signal).run();
-    return () => asking.abort();
-  }, [api]);
+  useEffect(() => keepTrying(() => api.providers().then(setOffered)), [api]);
   return (Object.keys(PROVIDER_NAMES) as Provider[]).filter((provider) => offered?.[provider]);
 }
 

@@ -3,6 +3,7 @@ import { cyclesAround } from '@fivefold/core/cycles';
 import type { ScalePoint } from '@fivefold/core/limits';
 import { isRefusal } from '@fivefold/core/refusals';
 import type { Answers, Cycle, QuestionItem, Report } from '@fivefold/core/shapes/questionnaire';
+import { ascending } from '@fivefold/core/sorting';
 import { itemRowId } from '../services/sync/tables';
 import { useStudent } from './context';
 import type { Student } from './signedInSession';
@@ -38,7 +39,7 @@ export function useQuestionnaire(): QuestionnaireState {
     const cycle = openCycle ?? previous;
     if (!cycle) return { open: null, unsent: null, next };
 
-    const items = [...unordered].sort((a, b) => a.order - b.order);
+    const items = ascending(unordered, ({ order }) => order);
     const given = items.flatMap(({ id }) => answerRows.get(itemRowId(cycle.id, id)) ?? []);
     const sitting: Sitting = {
       cycle,
@@ -62,6 +63,11 @@ export function useLateAnswers({ id, closesAt }: Cycle): void {
       (edit) => edit.table === 'answers' && Boolean(edit.refusal) && !inThisCycle(edit),
     );
   }, [records, id, closesAt]);
+}
+
+/** The index of the first statement with no answer, or -1. */
+export function firstUnanswered({ items, answers }: Sitting): number {
+  return items.findIndex(({ id }) => !answers[id]);
 }
 
 export function minutesToFinish({ items, answered }: Sitting): number {

@@ -9,9 +9,8 @@ import { listGroup } from '../../components/GroupedList';
 import ListScreen from '../../components/ListScreen';
 import { SECTION_LOOKS } from '../../config/looks';
 import { useGo } from '../../navigation/useGo';
-import { isOverdue, markSeen, useBadge, useHomework } from '../../stores/assignments';
+import { markSeen, useBadge, useHomework, useHomeworkToDo } from '../../stores/assignments';
 import { useStudent } from '../../stores/context';
-import { useTimely } from '../../stores/time';
 import { useRows, useTable } from '../../stores/useRecords';
 import CommentRow from './CommentRow';
 import HomeworkRow from './HomeworkRow';
@@ -27,26 +26,24 @@ export default function AssignmentsScreen(): ReactElement {
   const badge = useBadge();
   useFocusEffect(useCallback(() => void markSeen(records, homework), [records, homework]));
 
-  const toDo = useMemo(() => homework.filter(({ finished }) => !finished), [homework]);
-  // They are in order of due date, so the overdue ones come first.
-  const late = useTimely((now) => toDo.filter((entry) => isOverdue(entry, now)).length);
+  const { toDo, overdue } = useHomeworkToDo();
 
   const current = useMemo(
     () => [
       listGroup({
         title: 'To catch up',
-        items: toDo.slice(0, late).reverse(),
+        items: toDo.slice(0, overdue).reverse(),
         Row: HomeworkRow,
         preview: PREVIEW,
       }),
       listGroup({
         title: 'Homework',
-        items: toDo.slice(late),
+        items: toDo.slice(overdue),
         Row: HomeworkRow,
         preview: 5 * PREVIEW,
       }),
     ],
-    [toDo, late],
+    [toDo, overdue],
   );
   const past = useMemo(() => {
     const newestFirst = descending(comments, ({ createdAt }) => createdAt);

@@ -2,17 +2,17 @@
 import { relativeDay } from '@fivefold/core/dateWords';
 import { DIMENSION_NAMES } from '@fivefold/core/dimensions';
 import { groupOfTask } from '@fivefold/core/planner';
-import { nextReviewDay } from '@fivefold/core/revision';
+import { topicsToRevisit } from '@fivefold/core/revision';
 import { lowestDimension } from '@fivefold/core/scoring';
 import { groupBy } from '@fivefold/core/sorting';
 import { plural } from '@fivefold/core/text';
 import { useActivities } from '../../stores/activities';
 import { useUpcoming } from '../../stores/agenda';
-import { isOverdue, useHomework } from '../../stores/assignments';
+import { useHomeworkToDo } from '../../stores/assignments';
 import { useStudent } from '../../stores/context';
 import { useTasks, useTopics } from '../../stores/planning';
 import { useReports } from '../../stores/reports';
-import { useTimely, useToday } from '../../stores/time';
+import { useToday } from '../../stores/time';
 
 export function useReportSummary(): string {
   const [latest] = useReports();
@@ -30,8 +30,7 @@ export function useActivitiesSummary(): string {
 export function useAssignmentsSummary(): string {
   const { clock } = useStudent();
   const today = useToday();
-  const toDo = useHomework().filter(({ finished }) => !finished);
-  const overdue = useTimely((now) => toDo.filter((entry) => isOverdue(entry, now)).length);
+  const { toDo, overdue } = useHomeworkToDo();
   const dueAt = toDo[0]?.set.dueAt;
 
   if (overdue > 0) return `${overdue} overdue`;
@@ -58,7 +57,7 @@ export function useCalendarSummary(): string {
 export function useRevisionSummary(): string {
   const topics = useTopics();
   const today = useToday();
-  const due = topics.filter((topic) => nextReviewDay(topic, today) <= today).length;
+  const due = topicsToRevisit(topics, today).length;
   if (due > 0) return `${plural(due, 'topic')} to revisit`;
   return topics.length > 0 ? 'Up to date' : 'Add your first topic';
 }

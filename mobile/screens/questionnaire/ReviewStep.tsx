@@ -13,7 +13,7 @@ import ScreenHeader from '../../components/ScreenHeader';
 import { OFFLINE_LOOK, type Look } from '../../config/looks';
 import type { Attempt } from '../../hooks/useAttempt';
 import { Unreachable } from '../../services/api/Api';
-import type { Sitting } from '../../stores/questionnaire';
+import { firstUnanswered, type Sitting } from '../../stores/questionnaire';
 import { useRecords, useSaveState } from '../../stores/useRecords';
 import { AGREEMENT } from './agreement';
 
@@ -55,12 +55,12 @@ export default function ReviewStep({
   onRevisit,
   onBack,
 }: ReviewStepProps): ReactElement {
-  const { cycle, items, answers, answered } = sitting;
+  const { cycle, items, answered } = sitting;
   const [confirming, setConfirming] = useState(false);
   const offline =
     useRecords(({ connection }) => connection === 'offline') || submit.error instanceof Unreachable;
   const deviceFull = useSaveState('answers', cycle.id) === 'noRoom';
-  const firstGap = items.findIndex(({ id }) => !answers[id]);
+  const firstGap = firstUnanswered(sitting);
 
   const footer = (
     <>

@@ -1,6 +1,6 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import type { Attempt } from '../../hooks/useAttempt';
-import { useLateAnswers, type Sitting } from '../../stores/questionnaire';
+import { firstUnanswered, useLateAnswers, type Sitting } from '../../stores/questionnaire';
 import OpeningStep from './OpeningStep';
 import ReviewStep from './ReviewStep';
 import StatementStep from './StatementStep';
@@ -13,10 +13,10 @@ interface Place {
   fromReview?: boolean;
 }
 
-function whereTheyStopped({ items, answers, answered }: Sitting): Place {
-  if (answered === 0) return { index: OPENING };
-  const firstGap = items.findIndex(({ id }) => !answers[id]);
-  return { index: firstGap < 0 ? items.length : firstGap };
+function whereTheyStopped(sitting: Sitting): Place {
+  if (sitting.answered === 0) return { index: OPENING };
+  const firstGap = firstUnanswered(sitting);
+  return { index: firstGap < 0 ? sitting.items.length : firstGap };
 }
 
 interface StepsProps {
