@@ -20,6 +20,8 @@ export default {
   // Each weight is a font of its own, so font-bold names a family.
   corePlugins: { fontWeight: false },
   future: { hoverOnlyWhenSupported: true },
+  // Otherwise every element on the web declares fifty variables, which slows each change of style.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     fontFamily: Object.fromEntries(
       Object.entries(FONTS).map(([weight, name]) => [weight, [name, 'system-ui', 'sans-serif']]),

@@ -16,6 +16,7 @@ export default function AppText({
   return (
     <Tag
       dir="auto"
+      tabIndex={level === 1 ? -1 : undefined}
       className={`words ${numberOfLines ? 'web:line-clamp-2' : ''} ${textClasses(variant, muted, className)}`}
       style={{ color }}
       {...rest}

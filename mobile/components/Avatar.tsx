@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { initials } from '@fivefold/core/names';
-import { INK, TILT } from '../config/theme';
+import { INK } from '../config/theme';
 import AppText from './AppText';
 import Gradient from './Gradient';
 
@@ -11,10 +11,9 @@ interface AvatarProps {
 export default function Avatar({ name }: AvatarProps): ReactElement {
   return (
     <Gradient
-      style={TILT}
       hue="amber"
       aria-hidden
-      className="min-h-14 min-w-14 items-center justify-center rounded-card px-1.5">
+      className="min-h-14 min-w-14 rotate-3 items-center justify-center rounded-card px-1.5">
       <AppText variant="heading" color={INK}>
         {initials(name)}
       </AppText>

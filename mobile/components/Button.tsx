@@ -58,21 +58,22 @@ export default function Button({
   const frame = `${kind === 'hero' ? 'min-h-12' : 'min-h-13'} ${kind === 'outline' ? 'border-2 border-line' : ''}`;
 
   return (
-    <Tappable
-      aria-busy={busy}
-      className={`flex-row items-center justify-center gap-2 rounded-card px-4 py-2 ${frame} ${className}`}
-      ground={ground}
-      {...rest}>
-      {!ground && <Gradient hue={hue} glow className="absolute inset-0 rounded-card" />}
-      {busy ? (
-        <ActivityIndicator color={text} aria-hidden />
-      ) : (
-        icon && <Icon name={icon} color={text} />
-      )}
-      <AppText variant="label" color={text} className="shrink text-center">
-        {label}
-      </AppText>
-      {onward && !busy && <Icon name="arrow-right" color={text} size={20} />}
+    <Tappable aria-busy={busy} className={`rounded-card ${className}`} {...rest}>
+      <Gradient
+        hue={ground ? undefined : hue}
+        glow
+        className={`grow flex-row items-center justify-center gap-2 rounded-card px-4 py-2 ${frame}`}
+        style={{ backgroundColor: ground }}>
+        {busy ? (
+          <ActivityIndicator color={text} aria-hidden />
+        ) : (
+          icon && <Icon name={icon} color={text} />
+        )}
+        <AppText variant="label" color={text} className="shrink text-center">
+          {label}
+        </AppText>
+        {onward && !busy && <Icon name="arrow-right" color={text} size={20} />}
+      </Gradient>
     </Tappable>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import Box, { type BoxProps } from './Box';
 
-export default function Card({ className = '', ...rest }: ViewProps): ReactElement {
-  return <View className={`rounded-card border border-line bg-card ${className}`} {...rest} />;
+export default function Card({ className = '', ...rest }: BoxProps): ReactElement {
+  return <Box className={`rounded-card border border-line bg-card ${className}`} {...rest} />;
 }

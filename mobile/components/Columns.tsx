@@ -1,6 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useLayout } from '../hooks/display';
+import Box from './Box';
 
 interface ColumnsProps {
   /** Whether the children stand side by side. By default, only on a wide screen. */
@@ -12,11 +12,11 @@ export default function Columns({ beside, children }: ColumnsProps): ReactElemen
   const { wide } = useLayout();
   const inRow = beside ?? wide;
   return (
-    <View className={`${inRow ? 'flex-row' : ''} ${wide ? 'gap-6' : 'gap-4'}`}>
+    <Box className={`${inRow ? 'flex-row' : ''} ${wide ? 'gap-6' : 'gap-4'}`}>
       {Children.map(
         children,
-        (child) => child && <View className={inRow ? 'flex-1' : ''}>{child}</View>,
+        (child) => child && <Box className={inRow ? 'flex-1' : ''}>{child}</Box>,
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import type { Look } from '../config/looks';
 import AppModal from './AppModal';
 import AppText from './AppText';
+import Box from './Box';
 import Button from './Button';
 
 interface ConfirmModalProps {
@@ -31,10 +31,10 @@ export default function ConfirmModal({
       <AppText muted>{detail}</AppText>
       {children}
       {/* The way out comes first, so that it is what a stray Enter presses. */}
-      <View className="gap-3">
+      <Box className="gap-3">
         <Button label={cancelLabel} kind="quiet" onPress={onCancel} />
         <Button label={confirmLabel} hue={look.hue} onPress={onConfirm} />
-      </View>
+      </Box>
     </AppModal>
   );
 }

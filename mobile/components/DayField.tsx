@@ -5,8 +5,8 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import { View } from 'react-native';
 import type { Day } from '@fivefold/core/schoolClock';
+import Box from './Box';
 import ChipGroup from './ChipGroup';
 import DayPicker from './DayPicker';
 
@@ -39,7 +39,7 @@ export default function DayField<Values extends FieldValues>({
     fieldState: { error },
   } = useController({ control, name });
   return (
-    <View className="gap-2">
+    <Box className="gap-2">
       <DayPicker {...picker} value={value} onChange={onChange} error={error?.message} />
       <ChipGroup<Day | null>
         label="Quick dates"
@@ -48,6 +48,6 @@ export default function DayField<Values extends FieldValues>({
         onChange={onChange}
         chipOf={(day) => ({ label: shortcuts.get(day) ?? '' })}
       />
-    </View>
+    </Box>
   );
 }

@@ -12,7 +12,14 @@ export default function DiagonalFill({
 }: FillProps): ReactElement {
   return (
     <View className={`overflow-hidden ${className}`} {...rest}>
-      <LinearGradient colors={colors} start={[0, 0]} end={[1, 1]} style={StyleSheet.absoluteFill} />
+      {colors && (
+        <LinearGradient
+          colors={colors}
+          start={[0, 0]}
+          end={[1, 1]}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       {children}
     </View>
   );

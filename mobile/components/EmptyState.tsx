@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import type { Look } from '../config/looks';
 import AppText from './AppText';
+import Box from './Box';
 import Card from './Card';
 import TiltedIcon from './TiltedIcon';
 
@@ -25,7 +25,7 @@ export default function EmptyState({
   return (
     <Card className="items-center px-5 pb-6 pt-8">
       <TiltedIcon {...look} large />
-      <View className="mt-5 w-full max-w-96 gap-2">
+      <Box className="mt-5 w-full max-w-96 gap-2">
         <AppText
           variant={alone ? 'statement' : 'heading'}
           level={alone ? 1 : 2}
@@ -35,8 +35,8 @@ export default function EmptyState({
         <AppText muted className="text-center">
           {detail}
         </AppText>
-        {children && <View className="mt-2 gap-3">{children}</View>}
-      </View>
+        {children && <Box className="mt-2 gap-3">{children}</Box>}
+      </Box>
     </Card>
   );
 }

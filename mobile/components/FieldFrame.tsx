@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import type { IconName } from '../config/icons';
 import { withAlpha } from '../config/theme';
 import { useLayout, useTheme } from '../hooks/display';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import AppText from './AppText';
+import Box from './Box';
 import Icon from './Icon';
 
 interface FieldFrameProps {
@@ -37,32 +37,32 @@ export default function FieldFrame({
     boxShadow: focused ? `0 0 0 1.5px ${hue.text}` : undefined,
   };
   return (
-    <View className="gap-1.5">
-      <View
+    <Box className="gap-1.5">
+      <Box
         className="min-h-16 flex-row items-center gap-3 rounded-card border py-2 pl-3.5 pr-2"
         style={frame}>
         {icon && !cramped && (
-          <View
+          <Box
             className="size-9 items-center justify-center rounded-full"
             style={{ backgroundColor: hue.tint }}>
             <Icon name={icon} color={hue.text} size={18} />
-          </View>
+          </Box>
         )}
-        <View className="flex-1">
+        <Box className="flex-1">
           {label && (
             <AppText variant="eyebrow" color={hue.text} aria-hidden>
               {label}
             </AppText>
           )}
           {children}
-        </View>
+        </Box>
         {trailing}
-      </View>
+      </Box>
       {error && (
         <AppText id={errorId} role="alert" variant="caption" color={red.text} className="px-3.5">
           {error}
         </AppText>
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { withAlpha, type HueName } from '../config/theme';
 import { useLayout, useTheme } from '../hooks/display';
 import AppText from './AppText';
+import Box from './Box';
 
 export interface Figure {
   value: string | number;
@@ -19,11 +19,11 @@ export default function FigureStrip({ hue, figures }: FigureStripProps): ReactEl
   const { onGradient, pane } = useTheme()[hue];
   const { cramped } = useLayout();
   return (
-    <View
+    <Box
       className={`rounded-xl py-2.5 ${cramped ? 'gap-2' : 'flex-row'}`}
       style={{ backgroundColor: pane }}>
       {figures.map(({ value, label }, index) => (
-        <View
+        <Box
           key={label}
           accessible
           className={`items-center px-1 ${cramped ? '' : 'flex-1'} ${index > 0 && !cramped ? 'border-l' : ''}`}
@@ -34,8 +34,8 @@ export default function FigureStrip({ hue, figures }: FigureStripProps): ReactEl
           <AppText variant="caption" color={onGradient} className="text-center">
             {label}
           </AppText>
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }

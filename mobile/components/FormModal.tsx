@@ -1,9 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
-import { View } from 'react-native';
 import type { Look } from '../config/looks';
 import { useTheme } from '../hooks/display';
 import AppModal from './AppModal';
+import Box from './Box';
 import Button from './Button';
 import Notice from './Notice';
 import TextLink from './TextLink';
@@ -43,14 +43,14 @@ export default function FormModal<Values extends FieldValues>({
           title="Save your changes, or discard them?"
         />
       )}
-      <View className="flex-row flex-wrap gap-3">
+      <Box className="flex-row flex-wrap gap-3">
         {asking ? (
           <Button label="Discard" kind="tinted" hue="red" onPress={onClose} className="grow" />
         ) : (
           <Button label="Cancel" kind="quiet" onPress={dismiss} className="grow" />
         )}
         <Button label="Save" onPress={onSave} className="grow-[3]" />
-      </View>
+      </Box>
       {onDelete && (
         <TextLink
           label="Delete"

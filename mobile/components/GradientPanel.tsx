@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import type { Look } from '../config/looks';
 import { useTheme } from '../hooks/display';
+import Box from './Box';
 import Gradient from './Gradient';
 import Icon from './Icon';
 
@@ -19,10 +19,13 @@ export default function GradientPanel({
 }: GradientPanelProps): ReactElement {
   const { onGradient } = useTheme()[hue];
   return (
-    <Gradient hue={hue} glow className={`gap-3 overflow-hidden rounded-card p-4 ${className}`}>
-      <View className="absolute -bottom-6 -right-5 opacity-10">
+    <Gradient
+      hue={hue}
+      glow
+      className={`relative gap-3 overflow-hidden rounded-card p-4 web:isolate ${className}`}>
+      <Box className="absolute -bottom-6 -right-5 opacity-10 web:-z-10">
         <Icon name={icon} color={onGradient} size={112} />
-      </View>
+      </Box>
       {children}
     </Gradient>
   );

@@ -1,7 +1,6 @@
 import { memo, useMemo, useState, type ComponentType, type ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
-import { usePullToRefresh } from '../hooks/usePullToRefresh';
-import { useDockClearance } from '../navigation/dockLayout';
+import Box from './Box';
+import LongList, { type Cell, type LongListProps } from './LongList';
 import ProgressBar, { type ProgressBarProps } from './ProgressBar';
 import SectionTitle from './SectionTitle';
 import TextLink from './TextLink';
@@ -34,18 +33,13 @@ interface RowCellProps extends Pick<ListGroup, 'Row'> {
 /** One slice of a group's card. */
 const RowCell = memo(function RowCell({ Row, item, first, last }: RowCellProps): ReactElement {
   return (
-    <View
+    <Box
       className={`border-x border-line bg-card px-3.5 ${first ? 'rounded-t-card border-t' : ''} ${last ? 'mb-2 rounded-b-card border-b' : ''}`}>
-      {!first && <View className="h-px bg-line" />}
+      {!first && <Box className="h-px bg-line" />}
       <Row item={item} />
-    </View>
+    </Box>
   );
 });
-
-interface Cell {
-  key: string;
-  draw: () => ReactElement;
-}
 
 function cellsOf(
   { title, pill, progress, items, Row, preview }: ListGroup,
@@ -56,10 +50,10 @@ function cellsOf(
   const heading: Cell = {
     key: `title ${title}`,
     draw: () => (
-      <View className={progress ? 'pb-3' : ''}>
+      <Box className={progress ? 'pb-3' : ''}>
         <SectionTitle title={title} pill={pill} />
         {progress && <ProgressBar {...progress} />}
-      </View>
+      </Box>
     ),
   };
   const rows = shown.map((item, index): Cell => ({
@@ -79,16 +73,12 @@ function cellsOf(
   return [heading, ...rows];
 }
 
-const drawCell = ({ item }: { item: Cell }): ReactElement => item.draw();
-
-interface GroupedListProps {
+interface GroupedListProps extends Omit<LongListProps, 'cells'> {
   groups: ListGroup[];
-  header?: ReactElement;
-  className: string;
 }
 
-/** Titled cards of rows. Only those near the screen are drawn, so years of them stay quick. */
-export default function GroupedList({ groups, header, className }: GroupedListProps): ReactElement {
+/** Titled cards of rows. */
+export default function GroupedList({ groups, ...list }: GroupedListProps): ReactElement {
   const [opened, setOpened] = useState<string[]>([]);
   const cells = useMemo(
     () =>
@@ -100,17 +90,5 @@ export default function GroupedList({ groups, header, className }: GroupedListPr
       ),
     [groups, opened],
   );
-  return (
-    <FlatList
-      data={cells}
-      renderItem={drawCell}
-      ListHeaderComponent={header}
-      ListFooterComponent={<View style={{ height: useDockClearance() }} />}
-      contentContainerClassName={className}
-      refreshControl={usePullToRefresh()}
-      initialNumToRender={10}
-      maxToRenderPerBatch={5}
-      windowSize={5}
-    />
-  );
+  return <LongList cells={cells} {...list} />;
 }

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import type { Look } from '../config/looks';
 import { useLayout, useTheme } from '../hooks/display';
 import AppText from './AppText';
+import Box from './Box';
 import GradientPanel from './GradientPanel';
 import IconSquare from './IconSquare';
 
@@ -32,9 +32,9 @@ export default function HeroCard({
   const { cramped } = useLayout();
   return (
     <GradientPanel hue={hue} icon={icon} className={fill ? 'grow justify-between' : ''}>
-      <View className={cramped ? 'gap-1' : 'flex-row items-center gap-3'}>
+      <Box className={cramped ? 'gap-1' : 'flex-row items-center gap-3'}>
         {!cramped && <IconSquare hue={hue} icon={icon} glass />}
-        <View className={cramped ? '' : 'flex-1'}>
+        <Box className={cramped ? '' : 'flex-1'}>
           <AppText variant="eyebrow" color={onGradient}>
             {eyebrow}
           </AppText>
@@ -46,9 +46,9 @@ export default function HeroCard({
               {subtitle}
             </AppText>
           )}
-        </View>
+        </Box>
         {trailing}
-      </View>
+      </Box>
       {detail && <AppText color={onGradient}>{detail}</AppText>}
       {children}
     </GradientPanel>

@@ -8,7 +8,7 @@ export default function Icon({ name, color, size = 22 }: IconProps): ReactElemen
   return (
     <span
       aria-hidden
-      className="relative shrink-0 select-none"
+      className="shrink-0 select-none"
       style={{ color, font: `${size}px/1 ${ICON_FONT}` }}>
       {String.fromCodePoint(glyphs[name])}
     </span>

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import type { Look } from '../config/looks';
 import { useLayout } from '../hooks/display';
 import AppText from './AppText';
+import Box from './Box';
 import IconSquare from './IconSquare';
 
 interface IconHeadingProps extends Look {
@@ -12,11 +12,11 @@ interface IconHeadingProps extends Look {
 export default function IconHeading({ title, ...look }: IconHeadingProps): ReactElement {
   const { cramped } = useLayout();
   return (
-    <View className="flex-row items-center gap-3">
+    <Box className="flex-row items-center gap-3">
       {!cramped && <IconSquare {...look} />}
       <AppText variant="heading" level={2} className="flex-1">
         {title}
       </AppText>
-    </View>
+    </Box>
   );
 }

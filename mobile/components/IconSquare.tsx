@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import type { Look } from '../config/looks';
 import { useTheme } from '../hooks/display';
+import Box from './Box';
 import Icon from './Icon';
 
 interface IconSquareProps extends Look {
@@ -12,10 +12,10 @@ interface IconSquareProps extends Look {
 export default function IconSquare({ icon, hue, glass }: IconSquareProps): ReactElement {
   const colours = useTheme()[hue];
   return (
-    <View
+    <Box
       className="size-11 items-center justify-center rounded-xl"
       style={{ backgroundColor: glass ? colours.glass : colours.tint }}>
       <Icon name={icon} color={glass ? colours.onGradient : colours.text} />
-    </View>
+    </Box>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import type { HueName } from '../config/theme';
 import { useLayout, useTheme } from '../hooks/display';
 import AppText from './AppText';
+import Box from './Box';
 import Icon from './Icon';
 import Tappable from './Tappable';
 
@@ -35,7 +35,7 @@ export default function ListRow({
   const content = (
     <>
       {!cramped && leading}
-      <View className="flex-1 items-start gap-0.5">
+      <Box className="flex-1 items-start gap-0.5">
         <AppText
           variant="strong"
           muted={struckOut}
@@ -53,7 +53,7 @@ export default function ListRow({
           </AppText>
         )}
         {cramped && trailing}
-      </View>
+      </Box>
       {(!cramped && trailing) || (onPress && <Icon name="chevron-right" color={theme.muted} />)}
     </>
   );
@@ -62,6 +62,6 @@ export default function ListRow({
       {content}
     </Tappable>
   ) : (
-    <View className={frame}>{content}</View>
+    <Box className={frame}>{content}</Box>
   );
 }

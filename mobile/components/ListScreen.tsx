@@ -1,8 +1,8 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../hooks/display';
 import type { TableName } from '../services/sync/tables';
+import Box from './Box';
 import Button, { type ButtonProps } from './Button';
 import GroupedList, { type ListGroup } from './GroupedList';
 import ScreenFrame from './ScreenFrame';
@@ -41,38 +41,38 @@ export default function ListScreen({
   const addButton = add && <Button {...add} icon="plus" />;
 
   const top = (
-    <View className="gap-4 pb-3">
+    <Box className="gap-4 pb-3">
       <SectionHeader {...header} trailing={wide ? addButton : undefined} />
       <WhenLoaded tables={needs}>
         {tools}
         {!wide && lead}
         {!hasRows(everything) && empty}
       </WhenLoaded>
-    </View>
+    </Box>
   );
 
   if (wide) {
     return (
       <ScreenFrame>
-        <View className={`${sectionColumn(wide)} flex-1`}>
+        <Box className={`${sectionColumn(wide)} flex-1`}>
           {top}
-          <View className="-mx-3 flex-1 flex-row">
+          <Box className="-mx-3 flex-1 flex-row">
             {(lead || hasRows(first)) && (
-              <View className="flex-1">
+              <Box className="flex-1">
                 <GroupedList
                   groups={first}
-                  header={lead && <View className="pb-3 pt-2">{lead}</View>}
+                  header={lead && <Box className="pb-3 pt-2">{lead}</Box>}
                   className="px-3"
                 />
-              </View>
+              </Box>
             )}
             {hasRows(second) && (
-              <View className="flex-1">
+              <Box className="flex-1">
                 <GroupedList groups={second} className="px-3" />
-              </View>
+              </Box>
             )}
-          </View>
-        </View>
+          </Box>
+        </Box>
       </ScreenFrame>
     );
   }
@@ -80,9 +80,9 @@ export default function ListScreen({
     <ScreenFrame>
       {/* Before the list, so that a keyboard or screen reader reaches it without passing every row. */}
       {addButton && (
-        <View className="absolute z-10" style={{ bottom: bottom + 24, right: right + 24 }}>
+        <Box className="absolute z-10" style={{ bottom: bottom + 24, right: right + 24 }}>
           {addButton}
-        </View>
+        </Box>
       )}
       <GroupedList groups={everything} header={top} className={sectionColumn(wide)} />
     </ScreenFrame>

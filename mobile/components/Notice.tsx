@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import type { Look } from '../config/looks';
 import { useTheme } from '../hooks/display';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import AppText from './AppText';
+import Box from './Box';
 import Icon from './Icon';
 
 interface NoticeProps extends Look {
@@ -15,12 +15,12 @@ export default function Notice({ hue, icon, title, detail }: NoticeProps): React
   const { tint, text } = useTheme()[hue];
   useAnnouncement(title);
   return (
-    <View
+    <Box
       role="alert"
       className="flex-row items-center gap-3 rounded-2xl px-3.5 py-3"
       style={{ backgroundColor: tint }}>
       <Icon name={icon} color={text} size={24} />
-      <View className="flex-1">
+      <Box className="flex-1">
         <AppText variant="strong" color={text}>
           {title}
         </AppText>
@@ -29,7 +29,7 @@ export default function Notice({ hue, icon, title, detail }: NoticeProps): React
             {detail}
           </AppText>
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

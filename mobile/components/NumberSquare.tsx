@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import type { HueName } from '../config/theme';
 import { useTheme } from '../hooks/display';
 import AppText from './AppText';
@@ -14,11 +13,12 @@ interface NumberSquareProps {
 export default function NumberSquare({ number, hue }: NumberSquareProps): ReactElement {
   const theme = useTheme();
   return (
-    <View className="min-h-9 min-w-9 items-center justify-center rounded-xl bg-well px-1">
-      {hue && <Gradient hue={hue} className="absolute inset-0 rounded-xl" />}
+    <Gradient
+      hue={hue}
+      className="min-h-9 min-w-9 items-center justify-center rounded-xl bg-well px-1">
       <AppText variant="strong" color={hue && theme[hue].onGradient}>
         {number}
       </AppText>
-    </View>
+    </Gradient>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import type { HueName } from '../config/theme';
 import { useTheme } from '../hooks/display';
 import AppText from './AppText';
+import Box from './Box';
 
 export interface PillProps {
   label: string;
@@ -12,10 +12,10 @@ export interface PillProps {
 export default function Pill({ label, hue = 'amber' }: PillProps): ReactElement {
   const { tint, text } = useTheme()[hue];
   return (
-    <View className="max-w-full rounded-2xl px-3 py-1.5" style={{ backgroundColor: tint }}>
+    <Box className="max-w-full rounded-2xl px-3 py-1.5" style={{ backgroundColor: tint }}>
       <AppText variant="tag" color={text}>
         {label}
       </AppText>
-    </View>
+    </Box>
   );
 }

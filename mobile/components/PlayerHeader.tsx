@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { useLayout } from '../hooks/display';
 import AppText from './AppText';
+import Box from './Box';
 import IconButton from './IconButton';
 import ProgressBar, { type ProgressBarProps } from './ProgressBar';
 
@@ -23,21 +23,21 @@ export default function PlayerHeader({
 }: PlayerHeaderProps): ReactElement {
   const { cramped } = useLayout();
   return (
-    <View className="gap-3">
-      <View className="flex-row items-center gap-3">
+    <Box className="gap-3">
+      <Box className="flex-row items-center gap-3">
         <IconButton icon="close" label="Close" onPress={onClose} />
-        <View className="flex-1">
+        <Box className="flex-1">
           <AppText variant="eyebrow" muted numberOfLines={2}>
             {eyebrow}
           </AppText>
           <AppText variant="heading" level={1}>
             {title}
           </AppText>
-        </View>
+        </Box>
         {!cramped && trailing}
-      </View>
-      {cramped && <View className="items-start">{trailing}</View>}
+      </Box>
+      {cramped && <Box className="items-start">{trailing}</Box>}
       <ProgressBar {...progress} />
-    </View>
+    </Box>
   );
 }

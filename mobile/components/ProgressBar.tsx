@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import type { HueName } from '../config/theme';
+import Box from './Box';
 import Gradient from './Gradient';
 
 export interface ProgressBarProps {
@@ -12,19 +12,19 @@ export interface ProgressBarProps {
 
 export default function ProgressBar({ hue, label, done, total }: ProgressBarProps): ReactElement {
   return (
-    <View
+    <Box
       accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={total}
       aria-valuenow={done}
-      className="h-2.5 overflow-hidden rounded-full bg-well">
+      className="h-2.5 rounded-full bg-well">
       <Gradient
         hue={hue}
-        className="size-full rounded-full web:transition-transform"
-        style={{ transform: [{ translateX: `${(done / total - 1) * 100}%` }] }}
+        className="h-full rounded-full"
+        style={{ width: `${(done / total) * 100}%` }}
       />
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,6 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
-import Tappable from './Tappable';
+import Box from './Box';
+import Tappable, { type Focusable } from './Tappable';
 
 const ARROW_STEPS: Record<string, number> = {
   ArrowDown: 1,
@@ -31,7 +31,7 @@ export default function RadioGroup<Value>({
   className,
   optionClassName,
 }: RadioGroupProps<Value>): ReactElement {
-  const radios = useRef<(Pick<View, 'focus'> | null)[]>([]);
+  const radios = useRef<(Focusable | null)[]>([]);
   const tabStop = Math.max(
     0,
     options.findIndex((option) => option === value),
@@ -47,7 +47,7 @@ export default function RadioGroup<Value>({
   }
 
   return (
-    <View role="radiogroup" aria-label={label} className={className}>
+    <Box role="radiogroup" aria-label={label} className={className}>
       {options.map((option, index) => (
         <Tappable
           key={index}
@@ -64,6 +64,6 @@ export default function RadioGroup<Value>({
           {renderOption(option, option === value)}
         </Tappable>
       ))}
-    </View>
+    </Box>
   );
 }

@@ -1,5 +1,5 @@
 import { Children, isValidElement, type PropsWithChildren, type ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from './Box';
 import Card from './Card';
 
 /** A few rows in one card, with a line between them. */
@@ -9,9 +9,9 @@ export default function RowCard({ children }: PropsWithChildren): ReactElement {
       {Children.toArray(children)
         .filter(isValidElement)
         .map((row, index) => (
-          <View key={row.key} className={index > 0 ? 'border-t border-line' : ''}>
+          <Box key={row.key} className={index > 0 ? 'border-t border-line' : ''}>
             {row}
-          </View>
+          </Box>
         ))}
     </Card>
   );

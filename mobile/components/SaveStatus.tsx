@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { PROBLEM_LOOK, type Look } from '../config/looks';
 import { useTheme } from '../hooks/display';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { EditableTable } from '../services/sync/tables';
 import { useRefusal, useSaveState, type SaveState } from '../stores/useRecords';
 import AppText from './AppText';
+import Box from './Box';
 import Icon from './Icon';
 
 const STATES: Record<SaveState, Look & { words: string }> = {
@@ -28,7 +28,7 @@ export default memo(function SaveStatus({ table, id }: SaveStatusProps): ReactEl
   const failed = hue === 'red';
   useAnnouncement(failed ? words : undefined);
   return (
-    <View
+    <Box
       role={failed ? 'alert' : undefined}
       className="flex-row items-center justify-center gap-1.5">
       <Icon name={icon} color={theme[hue].text} size={18} />
@@ -39,6 +39,6 @@ export default memo(function SaveStatus({ table, id }: SaveStatusProps): ReactEl
         className="shrink">
         {refusal ? `${words}: ${refusal}` : words}
       </AppText>
-    </View>
+    </Box>
   );
 });

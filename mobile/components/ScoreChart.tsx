@@ -1,11 +1,11 @@
 import { memo, useId, type ReactElement } from 'react';
-import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { DIMENSION_NAMES, DIMENSIONS } from '@fivefold/core/dimensions';
 import type { Scores } from '@fivefold/core/scoring';
 import { DIMENSION_LOOKS } from '../config/looks';
 import { useLayout, useTheme } from '../hooks/display';
 import AppText from './AppText';
+import Box from './Box';
 
 interface ScoreChartProps {
   scores: Scores;
@@ -51,7 +51,7 @@ export default memo(function ScoreChart({
   const theme = useTheme();
   const { cramped } = useLayout();
   return (
-    <View
+    <Box
       accessible
       role="img"
       aria-label={inWords(scores, earlier)}
@@ -60,8 +60,8 @@ export default memo(function ScoreChart({
       {DIMENSIONS.map((dimension) => {
         const { gradient, text } = theme[DIMENSION_LOOKS[dimension].hue];
         return (
-          <View key={dimension} className="flex-1 gap-1.5">
-            <View className="flex-row items-end justify-center gap-1 border-b border-line">
+          <Box key={dimension} className="flex-1 gap-1.5">
+            <Box className="flex-row items-end justify-center gap-1 border-b border-line">
               {earlier && (
                 <Bar
                   width={8}
@@ -69,7 +69,7 @@ export default memo(function ScoreChart({
                   colours={[theme.faint, theme.faint]}
                 />
               )}
-              <View className="items-center gap-0.5">
+              <Box className="items-center gap-0.5">
                 <AppText variant="label" color={text}>
                   {scores[dimension]}
                 </AppText>
@@ -78,14 +78,14 @@ export default memo(function ScoreChart({
                   height={(scores[dimension] * height) / 10}
                   colours={theme.scheme === 'dark' ? [text, text] : gradient}
                 />
-              </View>
-            </View>
+              </Box>
+            </Box>
             <AppText variant="tag" className="text-center">
               {cramped ? dimension : DIMENSION_NAMES[dimension]}
             </AppText>
-          </View>
+          </Box>
         );
       })}
-    </View>
+    </Box>
   );
 });

@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { ScrollView, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../hooks/display';
+import Box from './Box';
 import ScreenFrame from './ScreenFrame';
+import Scroller, { type ScrollerProps } from './Scroller';
 
-interface ScreenProps {
+interface ScreenProps extends Pick<ScrollerProps, 'page'> {
   children: ReactNode;
   /** The main action. On a phone it stays under the thumb, unless large text needs the room. */
   footer?: ReactNode;
@@ -12,7 +13,6 @@ interface ScreenProps {
   centred?: boolean;
   /** Set on a long page, to keep the footer in view on a laptop too. */
   long?: boolean;
-  scrollRef?: Ref<ScrollView>;
 }
 
 /** A scrolling screen of one column. */
@@ -21,7 +21,7 @@ export default function Screen({
   footer,
   centred,
   long,
-  scrollRef,
+  page,
 }: ScreenProps): ReactElement {
   const { wide, cramped } = useLayout();
   const bottom = useSafeAreaInsets().bottom + 20;
@@ -30,21 +30,18 @@ export default function Screen({
 
   return (
     <ScreenFrame>
-      <ScrollView
-        ref={scrollRef}
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="grow">
-        <View
+      <Scroller page={page}>
+        <Box
           className={`${column} grow gap-4 ${wide ? 'pt-8' : 'pt-5'} ${centred ? 'justify-center' : ''}`}
           style={{ paddingBottom: pinned ? 8 : bottom }}>
           {children}
-          {footer && !pinned && <View className="gap-3">{footer}</View>}
-        </View>
-      </ScrollView>
+          {footer && !pinned && <Box className="gap-3">{footer}</Box>}
+        </Box>
+      </Scroller>
       {pinned && (
-        <View className={`${column} gap-3 pt-2`} style={{ paddingBottom: bottom }}>
+        <Box className={`${column} gap-3 pt-2`} style={{ paddingBottom: bottom }}>
           {footer}
-        </View>
+        </Box>
       )}
     </ScreenFrame>
   );

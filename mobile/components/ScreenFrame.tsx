@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Box from './Box';
 
 /** Keeps a screen clear of the status bar, the notch and the keyboard. */
 export default function ScreenFrame({ children }: PropsWithChildren): ReactElement {
@@ -8,12 +9,12 @@ export default function ScreenFrame({ children }: PropsWithChildren): ReactEleme
   return (
     // Android is edge to edge, so it needs the padding too.
     <KeyboardAvoidingView behavior="padding" className="flex-1">
-      <View
+      <Box
         role="main"
         className="flex-1"
         style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
         {children}
-      </View>
+      </Box>
     </KeyboardAvoidingView>
   );
 }

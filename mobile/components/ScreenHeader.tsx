@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import type { Look } from '../config/looks';
 import { useLayout } from '../hooks/display';
 import AppText from './AppText';
+import Box from './Box';
 import IconButton from './IconButton';
 import TiltedIcon from './TiltedIcon';
 
@@ -25,17 +25,17 @@ export default function ScreenHeader({
   const { cramped, wide } = useLayout();
   const long = !wide && title.length > (onBack ? 10 : 16);
   return (
-    <View className={cramped ? 'gap-2' : 'min-h-14 flex-row items-center gap-3'}>
+    <Box className={cramped ? 'gap-2' : 'min-h-14 flex-row items-center gap-3'}>
       {onBack && <IconButton icon="arrow-left" label="Go back" onPress={onBack} />}
-      <View className={cramped ? '' : 'flex-1'}>
+      <Box className={cramped ? '' : 'flex-1'}>
         <AppText variant="eyebrow" muted>
           {eyebrow}
         </AppText>
         <AppText variant={long ? 'statement' : 'title'} level={1}>
           {title}
         </AppText>
-      </View>
+      </Box>
       {!cramped && (trailing ?? (look && <TiltedIcon {...look} />))}
-    </View>
+    </Box>
   );
 }

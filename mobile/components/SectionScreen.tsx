@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
 import { useLayout } from '../hooks/display';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { useDockClearance } from '../navigation/dockLayout';
 import type { TableName } from '../services/sync/tables';
+import Box from './Box';
 import ScreenFrame from './ScreenFrame';
+import Scroller from './Scroller';
 import SectionHeader, { type SectionHeaderProps } from './SectionHeader';
 import WhenLoaded from './WhenLoaded';
 
@@ -26,14 +27,14 @@ export default function SectionScreen({
   const { wide } = useLayout();
   return (
     <ScreenFrame>
-      <ScrollView refreshControl={usePullToRefresh()} keyboardShouldPersistTaps="handled">
-        <View
+      <Scroller refreshControl={usePullToRefresh()}>
+        <Box
           className={`${sectionColumn(wide)} gap-4`}
           style={{ paddingBottom: useDockClearance() }}>
           <SectionHeader {...header} />
           <WhenLoaded tables={needs}>{children}</WhenLoaded>
-        </View>
-      </ScrollView>
+        </Box>
+      </Scroller>
     </ScreenFrame>
   );
 }

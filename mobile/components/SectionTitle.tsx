@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import AppText from './AppText';
+import Box from './Box';
 import Pill from './Pill';
 import Tappable from './Tappable';
 
@@ -13,7 +13,7 @@ interface SectionTitleProps {
 
 export default function SectionTitle({ title, pill, onPress }: SectionTitleProps): ReactElement {
   return (
-    <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
+    <Box className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
       <AppText variant="heading" level={2} className="max-w-full">
         {title}
       </AppText>
@@ -27,6 +27,6 @@ export default function SectionTitle({ title, pill, onPress }: SectionTitleProps
       ) : (
         pill && <Pill label={pill} />
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from './Box';
 
 export default function Skeleton(): ReactElement {
   return (
-    <View accessible role="progressbar" aria-label="Loading" className="gap-4">
-      <View className="h-44 rounded-card bg-well" />
-      <View className="h-6 w-36 rounded-md bg-well" />
-      <View className="h-28 rounded-card bg-well" />
-    </View>
+    <Box accessible role="progressbar" aria-label="Loading" className="gap-4">
+      <Box className="h-44 rounded-card bg-well" />
+      <Box className="h-6 w-36 rounded-md bg-well" />
+      <Box className="h-28 rounded-card bg-well" />
+    </Box>
   );
 }

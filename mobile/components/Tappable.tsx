@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { Pressable, type View, type ViewProps } from 'react-native';
 
+export type Focusable = Pick<View, 'focus'>;
+
 export interface TappableProps extends Pick<
   ViewProps,
   'className' | 'aria-label' | 'aria-checked' | 'aria-busy' | 'aria-expanded'
@@ -15,7 +17,7 @@ export interface TappableProps extends Pick<
   /** In a browser: hears keys while it has the focus. */
   onKey?: (event: KeyboardEvent) => void;
   children?: ReactNode;
-  ref?: Ref<Pick<View, 'focus'>>;
+  ref?: Ref<Focusable>;
 }
 
 /** Anything that can be pressed: a button unless told otherwise, dimmed while it is held. */

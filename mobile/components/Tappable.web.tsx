@@ -1,4 +1,5 @@
 import type { ReactElement, Ref } from 'react';
+import { prepareTap } from './prepareTap.web';
 import type { TappableProps } from './Tappable';
 
 /** The browser's own button. Pressable redraws on every hover, focus and press, which slows each tap. */
@@ -17,12 +18,13 @@ export default function Tappable({
     <button
       ref={ref as Ref<HTMLButtonElement>}
       type="button"
-      className={`tappable ${className}`}
+      className={`box tappable ${className}`}
       style={{ backgroundColor: ground }}
       // Not `disabled`, which would take the keyboard's focus away.
       aria-disabled={disabled}
       aria-pressed={selected}
       tabIndex={skipTab ? -1 : undefined}
+      onPointerDown={prepareTap}
       onClick={() => disabled || onPress()}
       onKeyDown={(event) => onKey?.(event.nativeEvent)}
       {...rest}

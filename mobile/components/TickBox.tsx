@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTheme } from '../hooks/display';
+import Box from './Box';
 import Icon from './Icon';
 
 interface TickBoxProps {
@@ -10,12 +10,13 @@ interface TickBoxProps {
 /** The drawing alone. What it sits in has the checkbox's role. */
 export default function TickBox({ ticked }: TickBoxProps): ReactElement {
   const { green } = useTheme();
-  if (!ticked) return <View className="size-7 rounded-md border-2 border-faint" />;
+  // Only its colours change, which spares a long list from being laid out again.
+  const fill = { backgroundColor: green.gradient[0], borderColor: green.gradient[0] };
   return (
-    <View
-      className="size-7 items-center justify-center rounded-md"
-      style={{ backgroundColor: green.gradient[0] }}>
-      <Icon name="check" color={green.onGradient} size={18} />
-    </View>
+    <Box
+      className="size-7 items-center justify-center rounded-md border-2 border-faint"
+      style={ticked ? fill : undefined}>
+      <Icon name="check" color={ticked ? green.onGradient : 'transparent'} size={18} />
+    </Box>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import type { Look } from '../config/looks';
 import { INK } from '../config/theme';
 import { useLayout, useTheme } from '../hooks/display';
 import AppText from './AppText';
+import Box from './Box';
 import GradientPanel from './GradientPanel';
 import IconSquare from './IconSquare';
 import Tappable from './Tappable';
@@ -28,24 +28,24 @@ export default function Tile({
   return (
     <Tappable onPress={onPress} className="grow rounded-card">
       <GradientPanel hue={hue} icon={icon} className="min-h-38 grow justify-between">
-        <View className="flex-row flex-wrap items-center justify-between">
+        <Box className="flex-row flex-wrap items-center justify-between">
           <IconSquare hue={hue} icon={icon} glass />
           {flag && (
-            <View className="rounded-full bg-white px-2.5 py-1">
+            <Box className="rounded-full bg-white px-2.5 py-1">
               <AppText variant="tag" color={INK}>
                 {flag}
               </AppText>
-            </View>
+            </Box>
           )}
-        </View>
-        <View className="-mr-2.5">
+        </Box>
+        <Box className="-mr-2.5">
           <AppText variant={narrow ? 'label' : 'heading'} color={onGradient}>
             {title}
           </AppText>
           <AppText variant="caption" color={onGradient}>
             {summary}
           </AppText>
-        </View>
+        </Box>
       </GradientPanel>
     </Tappable>
   );

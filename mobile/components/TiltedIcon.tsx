@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import type { Look } from '../config/looks';
-import { TILT } from '../config/theme';
 import { useTheme } from '../hooks/display';
 import Gradient from './Gradient';
 import Icon from './Icon';
@@ -13,10 +12,9 @@ export default function TiltedIcon({ icon, hue, large }: TiltedIconProps): React
   const { onGradient } = useTheme()[hue];
   return (
     <Gradient
-      style={TILT}
       hue={hue}
       glow
-      className={`items-center justify-center ${large ? 'size-20 rounded-sheet' : 'size-14 rounded-card'}`}>
+      className={`rotate-3 items-center justify-center ${large ? 'size-20 rounded-sheet' : 'size-14 rounded-card'}`}>
       <Icon name={icon} color={onGradient} size={large ? 40 : 28} />
     </Gradient>
   );

@@ -1,5 +1,4 @@
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { SECOND } from '@fivefold/core/durations';
 import { FLOATING_SHADOW, inverseOf } from '../config/theme';
 import { useTheme } from '../hooks/display';
@@ -7,6 +6,7 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useDockClearance } from '../navigation/dockLayout';
 import { hideToast, useToast, type ToastContent } from '../stores/toast';
 import AppText from './AppText';
+import Box from './Box';
 import TextLink from './TextLink';
 
 // Not Paper's Snackbar, which insists on the native animation driver that browsers lack.
@@ -19,7 +19,7 @@ function Bar({ message, action }: ToastContent): ReactElement {
   }, [message, action]);
 
   return (
-    <View
+    <Box
       className="min-h-13 flex-row items-center gap-2 rounded-2xl bg-ink py-1 pl-4 pr-1"
       style={{ boxShadow: FLOATING_SHADOW }}>
       <AppText variant="strong" color={inverse.ink} className="flex-1">
@@ -36,7 +36,7 @@ function Bar({ message, action }: ToastContent): ReactElement {
           }}
         />
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -46,11 +46,11 @@ export default function Toast(): ReactElement {
   // One student's message is never left for the next.
   useEffect(() => hideToast, []);
   return (
-    <View
+    <Box
       role="status"
-      className="absolute w-[90%] max-w-[440px] self-center"
-      style={{ bottom: useDockClearance() - 12, pointerEvents: toast?.action ? 'auto' : 'none' }}>
+      className={`absolute w-[90%] max-w-[440px] self-center ${toast?.action ? '' : 'pointer-events-none'}`}
+      style={{ bottom: useDockClearance() - 12 }}>
       {toast && <Bar {...toast} />}
-    </View>
+    </Box>
   );
 }

@@ -92,4 +92,3 @@ export const FONTS = {
 
 export const FLOATING_SHADOW = `0 8px 28px ${withAlpha('#000000', 0.12)}`;
 export const BACKDROP = withAlpha('#000000', 0.55);
-export const TILT = { transform: [{ rotate: '3deg' }] };

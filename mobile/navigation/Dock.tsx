@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../components/AppText';
+import Box from '../components/Box';
 import Icon from '../components/Icon';
 import { SECTION_LOOKS } from '../config/looks';
 import { FLOATING_SHADOW } from '../config/theme';
@@ -21,7 +21,7 @@ export default memo(function Dock({ current }: DockProps): ReactElement {
   const news = useBadge();
   const bottom = Math.max(useSafeAreaInsets().bottom, 14);
   return (
-    <View
+    <Box
       role="navigation"
       aria-label="Main"
       className="absolute w-[90%] max-w-[440px] flex-row self-center rounded-sheet border border-line bg-card px-2"
@@ -36,8 +36,8 @@ export default memo(function Dock({ current }: DockProps): ReactElement {
             here={here}
             badge={badge}
             className="min-h-17 grow items-center justify-center gap-0.5 rounded-sheet">
-            <View
-              className="h-8 w-13 items-center justify-center rounded-2xl"
+            <Box
+              className="relative h-8 w-13 items-center justify-center rounded-2xl"
               style={{ backgroundColor: here ? amber.tint : 'transparent' }}>
               <Icon
                 name={here ? SECTION_LOOKS[section].icon : restingIcon}
@@ -45,7 +45,7 @@ export default memo(function Dock({ current }: DockProps): ReactElement {
                 size={24}
               />
               {badge > 0 && <Badge count={badge} className="absolute -top-1 left-7" />}
-            </View>
+            </Box>
             {!cramped && (
               <AppText variant="tag" muted={!here}>
                 {section}
@@ -54,6 +54,6 @@ export default memo(function Dock({ current }: DockProps): ReactElement {
           </SectionLink>
         );
       })}
-    </View>
+    </Box>
   );
 });

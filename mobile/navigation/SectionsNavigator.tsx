@@ -16,13 +16,14 @@ import { useRecords } from '../stores/useRecords';
 import Dock from './Dock';
 import { isDocked } from './dockLayout';
 import type { SectionParams } from './routes';
-import WhileShown from './WhileShown';
+import { screenLayout } from './screenOptions';
 
 const Tabs = createBottomTabNavigator<SectionParams>();
 
-// On phones a hidden section stays live. <Activity> would cut off NativeWind's styles there, and
-// freezeOnBlur can send React into an endless loop.
 const ON_THE_WEB = Platform.OS === 'web';
+
+// The page is painted once, and not again by each hidden section.
+const NO_GROUND = { backgroundColor: 'transparent' };
 
 const QUIET_AFTER = 1.5 * SECOND;
 
@@ -43,8 +44,8 @@ export default function SectionsNavigator(): ReactElement {
   return (
     <Tabs.Navigator
       backBehavior={ON_THE_WEB ? 'fullHistory' : 'history'}
-      screenOptions={{ headerShown: false, lazy: !settled }}
-      screenLayout={({ children }) => (ON_THE_WEB ? <WhileShown>{children}</WhileShown> : children)}
+      screenOptions={{ headerShown: false, lazy: !settled, sceneStyle: NO_GROUND }}
+      screenLayout={screenLayout}
       tabBar={({ state }) => {
         const current = state.routeNames[state.index] ?? '';
         return !wide && isDocked(current) && <Dock current={current} />;

@@ -5,6 +5,7 @@ import SignInScreen from '../screens/auth/SignInScreen';
 import PrivacyScreen from '../screens/settings/PrivacyScreen';
 import { signedOutLinks } from './links';
 import type { SignedOutParams } from './routes';
+import { screenLayout, STACK_OPTIONS } from './screenOptions';
 import ThemedNavigation from './ThemedNavigation';
 
 const Stack = createNativeStackNavigator<SignedOutParams>();
@@ -12,7 +13,7 @@ const Stack = createNativeStackNavigator<SignedOutParams>();
 export default function SignedOutNavigator(): ReactElement {
   return (
     <ThemedNavigation links={signedOutLinks}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={screenLayout}>
         <Stack.Screen name="SignIn" component={SignInScreen} options={{ title: 'Sign in' }} />
         <Stack.Screen
           name="SetPassword"

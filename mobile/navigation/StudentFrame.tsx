@@ -1,6 +1,6 @@
 import { getFocusedRouteNameFromRoute, type NavigationState } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import Box from '../components/Box';
 import Toast from '../components/Toast';
 import type { SectionName } from '../config/looks';
 import { useLayout } from '../hooks/display';
@@ -28,13 +28,13 @@ export default function StudentFrame({ state, children }: StudentFrameProps): Re
   const top = state.routes[state.index];
   const section = top && (HOME_SECTION[top.name] ?? getFocusedRouteNameFromRoute(top));
   return (
-    <View className="flex-1 flex-row bg-page">
+    <Box className="flex-1 flex-row bg-page">
       {wide && <SideRail current={section ?? 'Hub'} />}
-      <View className="flex-1">
+      <Box className="relative flex-1">
         {children}
         <Toast />
         <Editors />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

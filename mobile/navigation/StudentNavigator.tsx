@@ -9,6 +9,7 @@ import PrivacyScreen from '../screens/settings/PrivacyScreen';
 import { studentLinks } from './links';
 import Notifications from './Notifications';
 import type { StudentParams } from './routes';
+import { screenLayout, STACK_OPTIONS } from './screenOptions';
 import SectionsNavigator from './SectionsNavigator';
 import StudentFrame from './StudentFrame';
 import ThemedNavigation from './ThemedNavigation';
@@ -19,7 +20,8 @@ export default function StudentNavigator(): ReactElement {
   return (
     <ThemedNavigation links={studentLinks}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={STACK_OPTIONS}
+        screenLayout={screenLayout}
         layout={({ state, children }) => <StudentFrame state={state}>{children}</StudentFrame>}>
         <Stack.Screen name="Sections" component={SectionsNavigator} />
         <Stack.Screen name="Questionnaire" component={QuestionnaireScreen} />

@@ -1,5 +1,9 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import {
+  CommonActions,
+  NavigationContainerRefContext,
+  useNavigation,
+} from '@react-navigation/native';
+import { use, useMemo } from 'react';
 import type { SectionName } from '../config/looks';
 import type { SectionParams, StudentParams } from './routes';
 
@@ -16,13 +20,18 @@ export interface Go {
 
 export function useGo(): Go {
   const navigation = useNavigation();
+  const root = use(NavigationContainerRefContext);
   return useMemo(() => {
-    const to: Go['to'] = (screen, params) =>
-      navigation.dispatch(CommonActions.navigate('Sections', { screen, params }, { pop: true }));
+    const to: Go['to'] = (screen, params) => {
+      // With nothing to close, the tabs are told directly: by way of the stack, everything redraws twice.
+      if (root?.getRootState()?.index === 0) root.dispatch(CommonActions.navigate(screen, params));
+      else
+        navigation.dispatch(CommonActions.navigate('Sections', { screen, params }, { pop: true }));
+    };
     return {
       to,
       open: (screen, params) => navigation.dispatch(CommonActions.navigate(screen, params)),
       back: (otherwise) => (navigation.canGoBack() ? navigation.goBack() : to(otherwise)),
     };
-  }, [navigation]);
+  }, [navigation, root]);
 }

@@ -29,15 +29,38 @@
       #root > svg {
         margin: auto;
       }
-      /* Buttons and text lay out as React Native's View and Text do. :where lets any class override. */
-      :where(.tappable) {
-        position: relative;
-        z-index: 0;
+      /* Boxes and words lay out as React Native's View and Text do. :where lets any class override. */
+      :where(.box) {
         display: flex;
         flex-direction: column;
         flex-shrink: 0;
+        align-content: flex-start;
         align-items: stretch;
         min-width: 0;
+        min-height: 0;
+      }
+      /* Contained, so that a change within a screen lays out nothing around it. */
+      .curtain {
+        position: absolute;
+        inset: 0;
+        contain: strict;
+        /* Not inherited, or each change of tab would restyle two whole screens. */
+        pointer-events: auto;
+      }
+      .curtain.closed {
+        content-visibility: hidden;
+      }
+      @supports not (content-visibility: hidden) {
+        .curtain.closed {
+          display: none;
+        }
+      }
+      main {
+        padding: env(safe-area-inset-top) env(safe-area-inset-right) 0 env(safe-area-inset-left);
+      }
+      /* Always a layer: becoming one when it is dimmed would lay the screen out again. */
+      .tappable {
+        isolation: isolate;
         text-align: start;
         user-select: none;
         touch-action: manipulation;
@@ -54,7 +77,6 @@
         }
       }
       :where(.words) {
-        position: relative;
         max-width: 100%;
         min-width: 0;
         white-space: pre-wrap;

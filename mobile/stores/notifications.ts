@@ -1,4 +1,4 @@
-import { createStore } from 'zustand';
+import { createStore, useStore } from 'zustand';
 import { commentMessage, homeworkMessage, type PushMessage } from '@fivefold/core/notifications';
 import { notifier } from '../services/push/notifier';
 import type { PushService } from '../services/push/PushService';
@@ -7,7 +7,6 @@ import type { Rows } from '../services/sync/tables';
 import type { RecordsState } from './records';
 import type { Student } from './signedInSession';
 import { tableIn } from './useRecords';
-import { useSlice } from './useSlice';
 
 /** After a holiday, a sync can find dozens. */
 const MOST_AT_ONCE = 3;
@@ -15,8 +14,7 @@ const MOST_AT_ONCE = 3;
 /** Whether the system lets this device show notifications. Null until it has been asked. */
 const permission = createStore<boolean | null>(() => null);
 
-export const useNotificationsAllowed = (): boolean | null =>
-  useSlice(permission, (allowed) => allowed);
+export const useNotificationsAllowed = (): boolean | null => useStore(permission);
 
 export async function checkPermission(): Promise<void> {
   permission.setState(await notifier.isAllowed());

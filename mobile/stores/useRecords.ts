@@ -3,12 +3,13 @@ import type { Edit } from '../services/sync/Outbox';
 import type { EditableTable, Rows, Table, TableName } from '../services/sync/tables';
 import { useStudent } from './context';
 import type { RecordsState } from './records';
-import { useSlice } from './useSlice';
+import { useWhileShown } from './useWhileShown';
 
 const EMPTY: Table = new Map();
 
 export function useRecords<T>(select: (state: RecordsState) => T): T {
-  return useSlice(useStudent().records.store, select);
+  const { subscribe, getState } = useStudent().records.store;
+  return useWhileShown(subscribe, () => select(getState()));
 }
 
 export function tableIn<Name extends TableName>(state: RecordsState, name: Name): Table<Name> {

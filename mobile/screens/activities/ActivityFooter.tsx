@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from '../../components/Box';
 import Button from '../../components/Button';
 import Pill from '../../components/Pill';
 import SaveStatus from '../../components/SaveStatus';
@@ -17,10 +17,10 @@ export default function ActivityFooter({ id }: ActivityFooterProps): ReactElemen
   return (
     <>
       {state && (
-        <View className="flex-row flex-wrap items-center justify-center gap-3">
+        <Box className="flex-row flex-wrap items-center justify-center gap-3">
           {complete && <Pill label="Complete. Well done!" hue="green" />}
           <SaveStatus table="activityProgress" id={id} />
-        </View>
+        </Box>
       )}
       <Button
         label={complete ? 'Mark as not complete' : 'Mark complete'}

@@ -1,8 +1,8 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useDeferredValue, type ReactElement } from 'react';
 import { DIMENSION_NAMES } from '@fivefold/core/dimensions';
 import AppText from '../../components/AppText';
+import Box from '../../components/Box';
 import Button from '../../components/Button';
 import HeroCard from '../../components/HeroCard';
 import MissingItem from '../../components/MissingItem';
@@ -24,6 +24,8 @@ export default function ActivityScreen({
 }: NativeStackScreenProps<StudentParams, 'Activity'>): ReactElement {
   const go = useGo();
   const activity = useRow('activities', route.params.id);
+  // The fields start out of sight, so the screen opens without waiting for them.
+  const fieldsDue = useDeferredValue(true, false);
   if (!activity) return <MissingItem title="Activity" section="Activities" />;
 
   const { id, dimension, title, minutes, instructions, steps, prompts } = activity;
@@ -48,27 +50,28 @@ export default function ActivityScreen({
           onPress={() => editTask({ title, dimension })}
         />
       </HeroCard>
-      <View>
+      <Box>
         <SectionTitle title="What to do" />
         <RowCard>
           {steps.map((step, index) => (
-            <View key={step} className="flex-row items-center gap-3 py-3">
+            <Box key={step} className="flex-row items-center gap-3 py-3">
               <NumberSquare number={index + 1} />
               <AppText className="flex-1">{step}</AppText>
-            </View>
+            </Box>
           ))}
         </RowCard>
-      </View>
-      <View>
+      </Box>
+      <Box>
         <SectionTitle title="Your reflections" />
         <AppText variant="caption" muted>
           Fivefold shows these only to you. Teachers don’t see them, so if you need help, tell an
           adult you trust.
         </AppText>
-      </View>
-      {prompts.map((prompt, index) => (
-        <ReflectionField key={prompt} activity={activity} prompt={prompt} index={index} />
-      ))}
+      </Box>
+      {fieldsDue &&
+        prompts.map((prompt, index) => (
+          <ReflectionField key={prompt} activity={activity} prompt={prompt} index={index} />
+        ))}
     </Screen>
   );
 }

@@ -1,10 +1,10 @@
 import { memo, useEffect, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import { MAX_LENGTH } from '@fivefold/core/limits';
 import type { Activity } from '@fivefold/core/shapes/activities';
 import { plural } from '@fivefold/core/text';
 import AppText from '../../components/AppText';
+import Box from '../../components/Box';
 import Field from '../../components/Field';
 import { responsesIn, writeReflection } from '../../stores/activities';
 import { useStudent } from '../../stores/context';
@@ -43,7 +43,7 @@ export default memo(function ReflectionField({
   );
 
   return (
-    <View className="gap-2">
+    <Box className="gap-2">
       <AppText variant="strong" aria-hidden>
         {prompt}
       </AppText>
@@ -62,6 +62,6 @@ export default memo(function ReflectionField({
           {plural(left, 'character')} left
         </AppText>
       )}
-    </View>
+    </Box>
   );
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { relativeDay } from '@fivefold/core/dateWords';
 import { plural, unbroken } from '@fivefold/core/text';
+import Box from '../../components/Box';
 import IconSquare from '../../components/IconSquare';
 import ListRow from '../../components/ListRow';
 import Pill, { type PillProps } from '../../components/Pill';
@@ -46,14 +46,14 @@ export default function HomeworkRow({ item }: HomeworkRowProps): ReactElement {
         onPress={() => go.open('Homework', { id })}
       />
       {answered > 0 && !finished && (
-        <View className="pb-3.5">
+        <Box className="pb-3.5">
           <ProgressBar
             hue="green"
             label={`${set.title}: questions answered`}
             done={answered}
             total={total}
           />
-        </View>
+        </Box>
       )}
     </>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import AppText from '../../components/AppText';
+import Box from '../../components/Box';
 import Tappable from '../../components/Tappable';
 import TickBox from '../../components/TickBox';
 import { mayBeShared } from '../../services/tokenVault';
@@ -16,12 +16,12 @@ export default function KeepSignedIn(): ReactElement | null {
       onPress={() => useKeepSignedIn.setState(!kept)}
       className="min-h-11 flex-row items-center gap-3 rounded-md">
       <TickBox ticked={kept} />
-      <View className="flex-1">
+      <Box className="flex-1">
         <AppText variant="strong">Keep me signed in</AppText>
         <AppText variant="caption" muted>
           Not on a shared computer
         </AppText>
-      </View>
+      </Box>
     </Tappable>
   );
 }

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { View } from 'react-native';
 import AppText from '../../components/AppText';
+import Box from '../../components/Box';
 import Button from '../../components/Button';
 import ProblemNotice from '../../components/ProblemNotice';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -31,7 +31,7 @@ export default function ProviderButtons(): ReactElement {
     <>
       <ProblemNotice error={signIn.error} />
       {providers.length > 0 && (
-        <View className="gap-3">
+        <Box className="gap-3">
           {providers.map((provider) => (
             <Button
               key={provider}
@@ -42,14 +42,14 @@ export default function ProviderButtons(): ReactElement {
               onPress={() => signIn.run(() => visitProvider(app, provider))}
             />
           ))}
-          <View className="flex-row items-center gap-3">
-            <View className="h-px flex-1 bg-line" />
+          <Box className="flex-row items-center gap-3">
+            <Box className="h-px flex-1 bg-line" />
             <AppText variant="caption" muted>
               or
             </AppText>
-            <View className="h-px flex-1 bg-line" />
-          </View>
-        </View>
+            <Box className="h-px flex-1 bg-line" />
+          </Box>
+        </Box>
       )}
     </>
   );

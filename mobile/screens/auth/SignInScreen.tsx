@@ -1,8 +1,8 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import AppText from '../../components/AppText';
+import Box from '../../components/Box';
 import Mark from '../../components/Mark';
 import Notice from '../../components/Notice';
 import Pill from '../../components/Pill';
@@ -24,17 +24,17 @@ export default function SignInScreen({
 
   return (
     <WelcomeFrame>
-      <View className="items-center gap-2.5">
-        <View
+      <Box className="items-center gap-2.5">
+        <Box
           className="size-23 items-center justify-center rounded-full bg-card"
           style={{ boxShadow: FLOATING_SHADOW }}>
           <Mark size={64} />
-        </View>
+        </Box>
         <AppText variant="title" level={1} className="text-center">
           Welcome to Fivefold
         </AppText>
         <Pill label="Your school’s study coach" />
-      </View>
+      </Box>
       {ended && (
         <Notice
           hue="blue"
@@ -45,13 +45,13 @@ export default function SignInScreen({
       )}
       <ProviderButtons />
       <PasswordForm />
-      <View className="-mt-2 flex-row flex-wrap justify-between gap-x-4">
+      <Box className="-mt-2 flex-row flex-wrap justify-between gap-x-4">
         <TextLink
           label="First time, or forgot your password?"
           onPress={() => navigation.navigate('SetPassword')}
         />
         <TextLink label="Privacy" onPress={() => navigation.navigate('Privacy')} />
-      </View>
+      </Box>
     </WelcomeFrame>
   );
 }

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from '../../components/Box';
 import Screen from '../../components/Screen';
 import { useLayout, useTheme } from '../../hooks/display';
 
@@ -9,18 +9,18 @@ export default function WelcomeFrame({ children }: PropsWithChildren): ReactElem
   const size = useLayout().wide ? 560 : 280;
   const circle = { width: size, height: size };
   return (
-    <View className="flex-1 bg-page">
-      <View className="absolute inset-0 overflow-hidden">
-        <View
+    <Box className="flex-1 bg-page">
+      <Box className="absolute inset-0 overflow-hidden">
+        <Box
           className="absolute rounded-full"
           style={{ ...circle, top: -size / 3, right: -size / 3, backgroundColor: amber.tint }}
         />
-        <View
+        <Box
           className="absolute rounded-full"
           style={{ ...circle, bottom: -size / 2, left: -size / 2, backgroundColor: violet.tint }}
         />
-      </View>
+      </Box>
       <Screen centred>{children}</Screen>
-    </View>
+    </Box>
   );
 }

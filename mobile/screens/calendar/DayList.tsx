@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { longDate, shortDate } from '@fivefold/core/dateWords';
 import type { Day } from '@fivefold/core/schoolClock';
+import Box from '../../components/Box';
 import Button from '../../components/Button';
 import IconSquare from '../../components/IconSquare';
 import ListRow from '../../components/ListRow';
@@ -41,7 +41,7 @@ export default function DayList({ day, items, band }: DayListProps): ReactElemen
   );
 
   return (
-    <View>
+    <Box>
       <SectionTitle title={longDate(day)} />
       <RowCard>
         {items.map((item) => {
@@ -61,6 +61,6 @@ export default function DayList({ day, items, band }: DayListProps): ReactElemen
         className="mt-3"
         onPress={() => editTask({ dueAt: clock.middayOn(day) })}
       />
-    </View>
+    </Box>
   );
 }

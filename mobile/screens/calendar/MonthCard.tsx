@@ -1,9 +1,9 @@
 import moment from 'moment';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { monthName } from '@fivefold/core/dateWords';
 import type { Day } from '@fivefold/core/schoolClock';
 import AppText from '../../components/AppText';
+import Box from '../../components/Box';
 import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
 import { useTheme } from '../../hooks/display';
@@ -64,27 +64,27 @@ export default function MonthCard({
 
   return (
     <Card className="gap-3 px-2 py-3.5">
-      <View className="flex-row items-center gap-2 px-1.5">
+      <Box className="flex-row items-center gap-2 px-1.5">
         <IconButton icon="chevron-left" label="Previous month" onPress={() => turn(-1)} />
         <AppText variant="heading" level={2} aria-live="polite" className="flex-1 text-center">
           {monthName(month)} {month.slice(0, 4)}
         </AppText>
         <IconButton icon="chevron-right" label="Next month" onPress={() => turn(1)} />
-      </View>
+      </Box>
       <MonthGrid month={month} describe={describe} />
-      <View aria-hidden className="flex-row flex-wrap justify-center gap-1.5">
+      <Box aria-hidden className="flex-row flex-wrap justify-center gap-1.5">
         {KEY.map(({ label, hue, shape }) => (
-          <View
+          <Box
             key={label}
             className="flex-row items-center gap-1.5 rounded-2xl px-3 py-1.5"
             style={{ backgroundColor: theme[hue].tint }}>
-            {shape && <View className={shape} style={{ backgroundColor: theme[hue].text }} />}
+            {shape && <Box className={shape} style={{ backgroundColor: theme[hue].text }} />}
             <AppText variant="tag" color={theme[hue].text}>
               {label}
             </AppText>
-          </View>
+          </Box>
         ))}
-      </View>
+      </Box>
     </Card>
   );
 }

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { longDate } from '@fivefold/core/dateWords';
 import type { Day } from '@fivefold/core/schoolClock';
 import { plural } from '@fivefold/core/text';
 import AppText from '../../components/AppText';
+import Box from '../../components/Box';
 import Tappable from '../../components/Tappable';
 import { inverseOf } from '../../config/theme';
 import { useTheme } from '../../hooks/display';
@@ -51,22 +51,22 @@ export default memo(function MonthDay({
       onPress={() => onSelect(day)}
       className={`w-full items-center ${bandStarts ? 'rounded-l-xl' : ''} ${bandEnds ? 'rounded-r-xl' : ''}`}
       ground={inCycle ? theme.amber.tint : undefined}>
-      <View
-        className={`min-h-11 w-full max-w-11 items-center justify-center rounded-xl ${selected ? 'bg-ink' : ''} ${isToday ? 'border-2 border-ink' : ''}`}>
+      <Box
+        className={`relative min-h-11 w-full max-w-11 items-center justify-center rounded-xl ${selected ? 'bg-ink' : ''} ${isToday ? 'border-2 border-ink' : ''}`}>
         <AppText variant="day" color={marks.ink}>
           {Number(day.slice(8))}
         </AppText>
         {tasks + homework > 0 && (
-          <View className={`absolute flex-row gap-0.5 ${isToday ? 'bottom-0.5' : 'bottom-1'}`}>
+          <Box className={`absolute flex-row gap-0.5 ${isToday ? 'bottom-0.5' : 'bottom-1'}`}>
             {tasks > 0 && (
-              <View className={DOT_SHAPES.task} style={{ backgroundColor: marks.blue.text }} />
+              <Box className={DOT_SHAPES.task} style={{ backgroundColor: marks.blue.text }} />
             )}
             {homework > 0 && (
-              <View className={DOT_SHAPES.homework} style={{ backgroundColor: marks.green.text }} />
+              <Box className={DOT_SHAPES.homework} style={{ backgroundColor: marks.green.text }} />
             )}
-          </View>
+          </Box>
         )}
-      </View>
+      </Box>
     </Tappable>
   );
 });

@@ -1,8 +1,8 @@
 import { createContext, useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 import type { Day } from '@fivefold/core/schoolClock';
 import AppText from '../../components/AppText';
+import Box from '../../components/Box';
 import { useProvided } from '../../stores/context';
 import MonthDay, { type MonthDayProps } from './MonthDay';
 
@@ -19,13 +19,13 @@ function DayCell({ date }: { date?: DateData }): ReactElement | null {
 
 function Weekdays(): ReactElement {
   return (
-    <View aria-hidden className="flex-row pb-1">
+    <Box aria-hidden className="flex-row pb-1">
       {[...'MTWTFSS'].map((letter, index) => (
         <AppText key={index} variant="caption" muted className="flex-1 text-center">
           {letter}
         </AppText>
       ))}
-    </View>
+    </Box>
   );
 }
 

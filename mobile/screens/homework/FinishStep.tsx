@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { plural } from '@fivefold/core/text';
+import Box from '../../components/Box';
 import Button from '../../components/Button';
 import HeroCard from '../../components/HeroCard';
 import IconSquare from '../../components/IconSquare';
@@ -55,7 +55,7 @@ export default function FinishStep({ entry, questions, onClose }: FinishStepProp
           }
         />
       )}
-      <View>
+      <Box>
         <SectionTitle title="Your answers" />
         <RowCard>
           {questions.map((question) => {
@@ -71,7 +71,7 @@ export default function FinishStep({ entry, questions, onClose }: FinishStepProp
             );
           })}
         </RowCard>
-      </View>
+      </Box>
     </Screen>
   );
 }

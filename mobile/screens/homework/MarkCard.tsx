@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import type { Mark } from '@fivefold/core/shapes/assignments';
 import AppText from '../../components/AppText';
+import Box from '../../components/Box';
 import HeroCard from '../../components/HeroCard';
 import Notice from '../../components/Notice';
 import { WHITE } from '../../config/theme';
@@ -18,7 +18,7 @@ function Verdict({ entry, mark }: MarkCardProps & { mark: Mark }): ReactElement 
   useAnnouncement(mark.correct ? 'That’s right' : `Not quite. The answer is ${mark.answer}`);
   const eyebrow = `${entry.correct} of ${entry.answered - entry.waiting} so far`;
   return (
-    <View role="alert">
+    <Box role="alert">
       {mark.correct ? (
         <HeroCard
           hue="green"
@@ -41,7 +41,7 @@ function Verdict({ entry, mark }: MarkCardProps & { mark: Mark }): ReactElement 
           </AppText>
         </HeroCard>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,10 +1,10 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
 import { object } from 'yup';
 import { MAX_LENGTH } from '@fivefold/core/limits';
 import AppText from '../../components/AppText';
+import Box from '../../components/Box';
 import Button from '../../components/Button';
 import Field from '../../components/Field';
 import Gradient from '../../components/Gradient';
@@ -82,14 +82,14 @@ export default function QuestionStep({
         }}
         onClose={onClose}
       />
-      <View className="min-h-32 justify-center">
+      <Box className="min-h-32 justify-center">
         <AppText
           variant={prompt.length > LONG_PROMPT ? 'label' : 'statement'}
           level={2}
           id="question">
           {prompt}
         </AppText>
-      </View>
+      </Box>
       <Field
         control={control}
         name="text"

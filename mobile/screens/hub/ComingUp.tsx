@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { relativeDay, shortDate } from '@fivefold/core/dateWords';
 import type { Day } from '@fivefold/core/schoolClock';
 import AppText from '../../components/AppText';
+import Box from '../../components/Box';
 import IconSquare from '../../components/IconSquare';
 import ListRow from '../../components/ListRow';
 import RowCard from '../../components/RowCard';
@@ -39,7 +39,7 @@ function UpcomingRow({ item, today }: { item: AgendaItem; today: Day }): ReactEl
   const [date, month] = shortDate(item.day).split(/\s/);
 
   const leaf = (
-    <View
+    <Box
       className="min-h-11 min-w-11 items-center justify-center rounded-xl"
       style={{ backgroundColor: tint }}>
       <AppText variant="label" color={text}>
@@ -48,7 +48,7 @@ function UpcomingRow({ item, today }: { item: AgendaItem; today: Day }): ReactEl
       <AppText variant="tag" color={text} className="-mt-0.5 uppercase">
         {month}
       </AppText>
-    </View>
+    </Box>
   );
   return (
     <ListRow

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { DIMENSIONS } from '@fivefold/core/dimensions';
 import AppText from '../../components/AppText';
+import Box from '../../components/Box';
 import Card from '../../components/Card';
 import IconSquare from '../../components/IconSquare';
 import ScoreChart from '../../components/ScoreChart';
@@ -27,16 +27,16 @@ export default function LatestScores(): ReactElement {
         {latest ? (
           <ScoreChart scores={latest.scores} height={wide ? 135 : 54} />
         ) : (
-          <View className="gap-3 py-2">
-            <View className="flex-row justify-center gap-1.5">
+          <Box className="gap-3 py-2">
+            <Box className="flex-row justify-center gap-1.5">
               {DIMENSIONS.map((dimension) => (
                 <IconSquare key={dimension} {...DIMENSION_LOOKS[dimension]} />
               ))}
-            </View>
+            </Box>
             <AppText muted className="px-2 text-center">
               Your five scores will appear here after your first questionnaire.
             </AppText>
-          </View>
+          </Box>
         )}
       </Card>
     </>

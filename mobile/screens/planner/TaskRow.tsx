@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { relativeDay } from '@fivefold/core/dateWords';
 import { DIMENSION_NAMES } from '@fivefold/core/dimensions';
 import { groupOfTask } from '@fivefold/core/planner';
 import { capitalised } from '@fivefold/core/text';
+import Box from '../../components/Box';
 import ListRow from '../../components/ListRow';
 import Pill from '../../components/Pill';
 import Tappable from '../../components/Tappable';
@@ -31,7 +31,7 @@ export default memo(function TaskRow({ item }: TaskRowProps): ReactElement {
   const when = group === 'Overdue' || group === 'Today' ? `Due ${day}` : capitalised(day);
 
   return (
-    <View className="flex-row items-center">
+    <Box className="flex-row items-center">
       <Tappable
         role="checkbox"
         aria-label={title}
@@ -40,7 +40,7 @@ export default memo(function TaskRow({ item }: TaskRowProps): ReactElement {
         className="-ml-2 mr-1 size-11 items-center justify-center rounded-xl">
         <TickBox ticked={done} />
       </Tappable>
-      <View className="flex-1">
+      <Box className="flex-1">
         <ListRow
           title={title}
           struckOut={done}
@@ -53,7 +53,7 @@ export default memo(function TaskRow({ item }: TaskRowProps): ReactElement {
           }
           onPress={() => editTask(task)}
         />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 });

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { SCALE, type ScalePoint } from '@fivefold/core/limits';
 import AppText from '../../components/AppText';
+import Box from '../../components/Box';
 import Icon from '../../components/Icon';
 import NumberSquare from '../../components/NumberSquare';
 import RadioGroup from '../../components/RadioGroup';
@@ -22,15 +22,15 @@ const Option = memo(function Option({ point, chosen }: OptionProps): ReactElemen
     backgroundColor: withAlpha(amber.gradient[0], 0.14),
   };
   return (
-    <View
+    <Box
       className={`flex-row items-center gap-3 rounded-card border-2 border-line bg-card pl-2.5 pr-3.5 ${short ? 'py-0.5' : 'py-2'}`}
-      style={chosen && highlight}>
+      style={chosen ? highlight : undefined}>
       <NumberSquare number={point} hue={chosen ? 'amber' : undefined} />
       <AppText variant="label" color={chosen ? amber.text : undefined} className="flex-1">
         {AGREEMENT[point]}
       </AppText>
-      {chosen && <Icon name="check-circle" color={amber.text} size={24} />}
-    </View>
+      <Icon name="check-circle" color={chosen ? amber.text : 'transparent'} size={24} />
+    </Box>
   );
 });
 

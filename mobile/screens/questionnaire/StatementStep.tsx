@@ -1,9 +1,9 @@
-import { useEffect, useRef, type ReactElement } from 'react';
-import { View, type ScrollView } from 'react-native';
+import type { ReactElement } from 'react';
 import { shortDate } from '@fivefold/core/dateWords';
 import { SCALE, type ScalePoint } from '@fivefold/core/limits';
 import type { QuestionItem } from '@fivefold/core/shapes/questionnaire';
 import AppText from '../../components/AppText';
+import Box from '../../components/Box';
 import Button from '../../components/Button';
 import Pill from '../../components/Pill';
 import PlayerHeader from '../../components/PlayerHeader';
@@ -41,8 +41,6 @@ export default function StatementStep({
   const { cycle, items, answers, answered } = sitting;
   const answer = answers[item.id];
 
-  const scroll = useRef<ScrollView>(null);
-  useEffect(() => scroll.current?.scrollTo({ y: 0, animated: false }), [item]);
   useAnnouncement(item.text);
 
   function choose(value: ScalePoint): void {
@@ -63,14 +61,14 @@ export default function StatementStep({
   const footer = (
     <>
       {answered > 0 && <SaveStatus table="answers" id={cycle.id} />}
-      <View className={`gap-3 ${cramped ? 'flex-col-reverse' : 'flex-row'}`}>
+      <Box className={`gap-3 ${cramped ? 'flex-col-reverse' : 'flex-row'}`}>
         <Button label="Back" kind="quiet" onPress={onBack} className="min-w-26" />
         <Button label={nextLabel} onward disabled={!answer} onPress={onNext} className="grow" />
-      </View>
+      </Box>
     </>
   );
   return (
-    <Screen footer={footer} scrollRef={scroll}>
+    <Screen footer={footer} page={item.id}>
       <PlayerHeader
         eyebrow={`Cycle ${cycle.number}`}
         title={`${item.order} of ${items.length}`}
@@ -86,7 +84,7 @@ export default function StatementStep({
         onClose={onClose}
       />
       {/* Room for three lines, so that the scale stays under the thumb from one statement to the next. */}
-      <View
+      <Box
         className={`justify-center gap-2 ${short ? 'min-h-19' : 'min-h-30'} ${wide || cramped ? '' : 'max-h-44 grow'}`}>
         {!short && (
           <AppText variant="eyebrow" muted>
@@ -96,10 +94,10 @@ export default function StatementStep({
         <AppText variant={short ? 'heading' : 'statement'} level={2} aria-live="polite">
           {item.text}
         </AppText>
-      </View>
-      <View>
+      </Box>
+      <Box>
         <AgreementScale statement={item.text} value={answer} onChange={choose} />
-        <View
+        <Box
           className={`min-h-11 flex-row items-center ${wide ? 'justify-between' : 'justify-center'}`}>
           {wide && (
             <AppText variant="caption" muted>
@@ -107,8 +105,8 @@ export default function StatementStep({
             </AppText>
           )}
           {!answer && <TextLink label="Skip for now" onPress={onNext} />}
-        </View>
-      </View>
+        </Box>
+      </Box>
     </Screen>
   );
 }

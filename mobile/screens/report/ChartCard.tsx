@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import type { Report } from '@fivefold/core/shapes/questionnaire';
 import AppText from '../../components/AppText';
+import Box from '../../components/Box';
 import Card from '../../components/Card';
 import Pill from '../../components/Pill';
 import ScoreChart from '../../components/ScoreChart';
@@ -21,7 +21,7 @@ export default function ChartCard({ report, earlier, words }: ChartCardProps): R
   return (
     <Card className="grow justify-center gap-3 px-2 py-4">
       <ScoreChart scores={report.scores} earlier={earlier?.scores} height={wide ? 190 : 116} />
-      <View className="flex-row flex-wrap items-center justify-center gap-x-3 gap-y-2">
+      <Box className="flex-row flex-wrap items-center justify-center gap-x-3 gap-y-2">
         {strongest && (
           <Pill
             label={`Strongest: ${strongest.name}`}
@@ -29,14 +29,14 @@ export default function ChartCard({ report, earlier, words }: ChartCardProps): R
           />
         )}
         {words.earlierName && (
-          <View className="max-w-full flex-row items-center gap-1.5">
-            <View className="h-3 w-2 rounded-sm bg-faint" />
+          <Box className="max-w-full flex-row items-center gap-1.5">
+            <Box className="h-3 w-2 rounded-sm bg-faint" />
             <AppText variant="caption" muted className="shrink">
               {words.earlierName}, for comparison
             </AppText>
-          </View>
+          </Box>
         )}
-      </View>
+      </Box>
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import AppText from '../../components/AppText';
+import Box from '../../components/Box';
 import Card from '../../components/Card';
 import IconSquare from '../../components/IconSquare';
 import TextLink from '../../components/TextLink';
@@ -26,9 +26,9 @@ export default function CoachingCard({
 
   return (
     <Card className="grow gap-3 p-3.5">
-      <View className="flex-row items-center gap-3">
+      <Box className="flex-row items-center gap-3">
         {!cramped && <IconSquare {...look} />}
-        <View className="flex-1">
+        <Box className="flex-1">
           <AppText variant="heading" level={2}>
             {name}
           </AppText>
@@ -37,9 +37,9 @@ export default function CoachingCard({
               {change}
             </AppText>
           )}
-        </View>
+        </Box>
         <ScoreOutOfTen score={score} color={text} />
-      </View>
+      </Box>
       <AppText className="grow">{coaching}</AppText>
       <ThinkAbout question={question} ground={tint} accent={text} />
       <TextLink

@@ -1,7 +1,8 @@
 import { useRef, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import type { Report } from '@fivefold/core/shapes/questionnaire';
 import AppText from '../../components/AppText';
+import Box from '../../components/Box';
 import Gradient from '../../components/Gradient';
 import RadioGroup from '../../components/RadioGroup';
 import { WHITE } from '../../config/theme';
@@ -30,7 +31,7 @@ export default function CycleSelector({
     });
 
   return (
-    <View className="shrink overflow-hidden rounded-2xl bg-well">
+    <Box className="shrink overflow-hidden rounded-2xl bg-well">
       <ScrollView
         ref={strip}
         horizontal
@@ -43,17 +44,18 @@ export default function CycleSelector({
           onChange={onChange}
           labelOf={labelOf}
           className="grow flex-row p-1"
-          optionClassName="min-h-11 min-w-24 grow items-center justify-center rounded-xl px-4"
+          optionClassName="grow rounded-xl"
           renderOption={(report, chosen) => (
-            <>
-              {chosen && <Gradient hue="violet" className="absolute inset-0 rounded-xl" />}
+            <Gradient
+              hue={chosen ? 'violet' : undefined}
+              className="min-h-11 min-w-24 items-center justify-center rounded-xl px-4">
               <AppText variant="strong" color={chosen ? WHITE : undefined}>
                 {labelOf(report)}
               </AppText>
-            </>
+            </Gradient>
           )}
         />
       </ScrollView>
-    </View>
+    </Box>
   );
 }

@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import type { Report } from '@fivefold/core/shapes/questionnaire';
 import AppText from '../../components/AppText';
+import Box from '../../components/Box';
 import Button from '../../components/Button';
 import Columns from '../../components/Columns';
 import SectionScreen from '../../components/SectionScreen';
@@ -49,10 +49,10 @@ export default function FullReport({ reports, report, onChoose }: FullReportProp
     />
   );
   const tools = (
-    <View className="max-w-[55%] flex-row items-center gap-3">
+    <Box className="max-w-[55%] flex-row items-center gap-3">
       {selector}
       {printButton}
-    </View>
+    </Box>
   );
 
   return (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import AppText from '../../components/AppText';
+import Box from '../../components/Box';
 
 interface ThinkAboutProps {
   question: string;
@@ -16,13 +16,13 @@ export default function ThinkAbout({
   color,
 }: ThinkAboutProps): ReactElement {
   return (
-    <View className="gap-0.5 rounded-xl p-3" style={{ backgroundColor: ground }}>
+    <Box className="gap-0.5 rounded-xl p-3" style={{ backgroundColor: ground }}>
       <AppText variant="eyebrow" color={accent}>
         Think about
       </AppText>
       <AppText variant="strong" color={color}>
         {question}
       </AppText>
-    </View>
+    </Box>
   );
 }

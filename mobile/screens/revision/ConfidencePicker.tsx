@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { SCALE, type ScalePoint } from '@fivefold/core/limits';
 import AppText from '../../components/AppText';
+import Box from '../../components/Box';
 import Gradient from '../../components/Gradient';
 import RadioGroup from '../../components/RadioGroup';
 import { WHITE } from '../../config/theme';
@@ -21,7 +21,7 @@ interface ConfidencePickerProps {
 
 export default function ConfidencePicker({ value, onChange }: ConfidencePickerProps): ReactElement {
   return (
-    <View className="gap-2">
+    <Box className="gap-2">
       <AppText variant="eyebrow" muted aria-hidden>
         Confidence: {CONFIDENCE[value]}
       </AppText>
@@ -32,16 +32,17 @@ export default function ConfidencePicker({ value, onChange }: ConfidencePickerPr
         onChange={onChange}
         labelOf={(point) => `${point}: ${CONFIDENCE[point]}`}
         className="flex-row gap-2"
-        optionClassName="min-h-12 flex-1 items-center justify-center rounded-xl bg-well"
+        optionClassName="flex-1 rounded-xl"
         renderOption={(point, chosen) => (
-          <>
-            {chosen && <Gradient hue="cyan" className="absolute inset-0 rounded-xl" />}
+          <Gradient
+            hue={chosen ? 'cyan' : undefined}
+            className="min-h-12 items-center justify-center rounded-xl bg-well">
             <AppText variant="label" color={chosen ? WHITE : undefined}>
               {point}
             </AppText>
-          </>
+          </Gradient>
         )}
       />
-    </View>
+    </Box>
   );
 }

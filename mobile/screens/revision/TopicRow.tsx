@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { SCALE } from '@fivefold/core/limits';
 import { daysBetween, type Day } from '@fivefold/core/schoolClock';
 import { capitalised } from '@fivefold/core/text';
 import AppText from '../../components/AppText';
+import Box from '../../components/Box';
 import ListRow from '../../components/ListRow';
 import { withAlpha } from '../../config/theme';
 import { useTheme } from '../../hooks/display';
@@ -28,12 +28,12 @@ export default function TopicRow({ item }: TopicRowProps): ReactElement {
   const refusal = useRefusal('topics', item.id);
 
   const meter = (
-    <View
+    <Box
       role="img"
       aria-label={`Confidence ${item.confidence} out of 5`}
       className="flex-row items-center gap-0.5">
       {SCALE.map((point) => (
-        <View
+        <Box
           key={point}
           className="h-5 w-2.5 rounded-sm"
           style={{ backgroundColor: point <= item.confidence ? cyan.text : withAlpha(faint, 0.28) }}
@@ -42,7 +42,7 @@ export default function TopicRow({ item }: TopicRowProps): ReactElement {
       <AppText variant="strong" color={cyan.text} className="min-w-8 text-right">
         {item.confidence}/5
       </AppText>
-    </View>
+    </Box>
   );
   return (
     <ListRow

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import { Switch } from 'react-native-paper';
+import Box from '../../components/Box';
 import IconSquare from '../../components/IconSquare';
 import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
@@ -47,7 +48,7 @@ export default function NotificationsRow(): ReactElement {
         trailing={toggle}
       />
       {refused && !allowed && (
-        <View className="pb-3">
+        <Box className="pb-3">
           <Notice
             hue="amber"
             icon="bell-outline"
@@ -57,12 +58,12 @@ export default function NotificationsRow(): ReactElement {
           {notifier.openSettings && (
             <TextLink label="Open system settings" onward onPress={notifier.openSettings} />
           )}
-        </View>
+        </Box>
       )}
       {change.error !== null && (
-        <View className="pb-3">
+        <Box className="pb-3">
           <ProblemNotice error={change.error} />
-        </View>
+        </Box>
       )}
     </>
   );

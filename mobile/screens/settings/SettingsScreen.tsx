@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
+import Box from '../../components/Box';
 import Columns from '../../components/Columns';
 import GradientPanel from '../../components/GradientPanel';
 import IconSquare from '../../components/IconSquare';
@@ -23,7 +23,7 @@ function ProfileCard(): ReactElement {
   return (
     <GradientPanel hue="cyan" icon="school" className="flex-row items-center">
       {!cramped && <Avatar name={profile.displayName} />}
-      <View className="flex-1">
+      <Box className="flex-1">
         <AppText variant="heading" level={2} color={WHITE}>
           {profile.displayName}
         </AppText>
@@ -31,7 +31,7 @@ function ProfileCard(): ReactElement {
         <AppText color={WHITE}>
           {[profile.yearGroup, school.name].filter(Boolean).join(' · ')}
         </AppText>
-      </View>
+      </Box>
     </GradientPanel>
   );
 }
@@ -60,10 +60,10 @@ export default function SettingsScreen(): ReactElement {
             onPress={() => go.open('Privacy')}
           />
         </RowCard>
-        <View className="gap-4">
+        <Box className="gap-4">
           <DeletionCard />
           <SignOutButton />
-        </View>
+        </Box>
       </Columns>
     </SectionScreen>
   );
