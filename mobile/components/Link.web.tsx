@@ -1,6 +1,6 @@
 import type { MouseEvent, ReactElement } from 'react';
 import type { LinkProps } from './Link';
-import { prepareTap } from './prepareTap.web';
+import { quickTap } from './quickTap.web';
 
 /** A real link, which a new tab can open. */
 export default function Link({ here, onPress, className, ...rest }: LinkProps): ReactElement {
@@ -13,7 +13,7 @@ export default function Link({ here, onPress, className, ...rest }: LinkProps): 
     <a
       className={`box tappable ${className}`}
       aria-current={here && 'page'}
-      onPointerDown={prepareTap}
+      {...quickTap}
       onClick={follow}
       {...rest}
     />

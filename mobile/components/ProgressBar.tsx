@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import type { HueName } from '../config/theme';
 import Box from './Box';
 import Gradient from './Gradient';
@@ -11,6 +11,8 @@ export interface ProgressBarProps {
 }
 
 export default function ProgressBar({ hue, label, done, total }: ProgressBarProps): ReactElement {
+  // The answer that moved it is painted first.
+  const share = useDeferredValue(done / total);
   return (
     <Box
       accessible
@@ -20,11 +22,7 @@ export default function ProgressBar({ hue, label, done, total }: ProgressBarProp
       aria-valuemax={total}
       aria-valuenow={done}
       className="h-2.5 rounded-full bg-well">
-      <Gradient
-        hue={hue}
-        className="h-full rounded-full"
-        style={{ width: `${(done / total) * 100}%` }}
-      />
+      <Gradient hue={hue} className="h-full rounded-full" style={{ width: `${share * 100}%` }} />
     </Box>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { PROBLEM_LOOK, type Look } from '../config/looks';
 import { useTheme } from '../hooks/display';
 import { useAnnouncement } from '../hooks/useAnnouncement';
@@ -23,7 +23,8 @@ interface SaveStatusProps {
 
 export default memo(function SaveStatus({ table, id }: SaveStatusProps): ReactElement {
   const theme = useTheme();
-  const { words, hue, icon } = STATES[useSaveState(table, id)];
+  // What was tapped or typed is painted first.
+  const { words, hue, icon } = STATES[useDeferredValue(useSaveState(table, id))];
   const refusal = useRefusal(table, id);
   const failed = hue === 'red';
   useAnnouncement(failed ? words : undefined);

@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { prepareTap } from './prepareTap.web';
+import { quickTap } from './quickTap.web';
 import type { TappableProps } from './Tappable';
 
 /** The browser's own button. Pressable redraws on every hover, focus and press, which slows each tap. */
@@ -24,7 +24,7 @@ export default function Tappable({
       aria-disabled={disabled}
       aria-pressed={selected}
       tabIndex={skipTab ? -1 : undefined}
-      onPointerDown={prepareTap}
+      {...quickTap}
       onClick={() => disabled || onPress()}
       onKeyDown={(event) => onKey?.(event.nativeEvent)}
       {...rest}
