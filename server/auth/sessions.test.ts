@@ -1,8 +1,9 @@
 import { hash } from '@node-rs/argon2';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { DAY } from '@fivefold/core/durations';
 import { giveDemoPassword } from '@fivefold/dev/demo/people';
 import { PASSWORD, startWorld } from '@fivefold/test/world';
+import { STATEMENTS } from '../programme/statements';
 import { enrol } from '../roster/enrol';
 import { changeSchool } from '../schools/schools';
 
@@ -75,6 +76,40 @@ test('a session lasts 90 days from its last use', async () => {
     world.runClockFrom(world.at(days * DAY));
     expect((await maya.call('GET', '/me/access')).status).toBe(status);
   }
+});
+
+describe('the draft save, which checks the session in its own statement,', () => {
+  const [{ id: item }] = STATEMENTS;
+  const change = (table, id, values) =>
+    world.db.updateTable(table).set(values).where('id', '=', id).execute();
+
+  test.each([
+    ['no_licence', 403, (maya) => change('schools', maya.schoolId, { licenceActive: false })],
+    ['not_rostered', 403, (maya) => change('students', maya.id, { rostered: false })],
+    ['deleted', 403, (maya) => change('accounts', maya.accountId, { deleted: true })],
+    ['no_session', 401, (maya) => maya.call('POST', '/auth/logout')],
+    ['no_session', 401, () => world.runClockFrom(world.at(91 * DAY))],
+  ])('refuses with %s, even a bad body, and stores nothing (%#)', async (code, status, lockOut) => {
+    const maya = await world.addStudentInCycle(world.at(-DAY), world.at(100 * DAY));
+    await lockOut(maya);
+    for (const value of [3, 9])
+      expect(await maya.save({ [item]: value })).toMatchObject({ status, body: { code } });
+    expect(
+      await world.db
+        .selectFrom('responses')
+        .select('id')
+        .where('studentId', '=', maya.id)
+        .execute(),
+    ).toEqual([]);
+  });
+
+  test('counts as a use of the session', async () => {
+    const maya = await world.addStudentInCycle(world.at(-DAY), world.at(200 * DAY));
+    for (const value of [2, 4]) {
+      world.runClockFrom(world.at(89 * DAY));
+      expect((await maya.save({ [item]: value })).body.answers).toEqual({ [item]: value });
+    }
+  });
 });
 
 test('tokens and passwords are stored hashed, and logs hold no secret or address', async () => {

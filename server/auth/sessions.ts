@@ -53,7 +53,7 @@ export async function startSession(
   return { token, profile, email: normaliseEmail(email), authUserId: signIn.accountId };
 }
 
-export const FIND_SESSION = `
+const FIND_SESSION = `
   select sessions.auth_method as "authMethod", sessions.claim,
     date_part('epoch', sessions.expires_at) * 1000 as "expiresAt",
     students.id, students.school_id as "schoolId", students.account_id as "accountId",
@@ -67,6 +67,19 @@ export const FIND_SESSION = `
   left join students on students.account_id = sessions.account_id
   left join schools on schools.id = students.school_id
   where sessions.token_hash = $1`;
+
+/**
+ * Selects the student whose token's hash is $1, if `resumeSession` would let them in with nothing
+ * to change. $2 is `renewalMark`.
+ */
+export const ADMITTED_STUDENT = `
+  select id as student_id, "schoolId" as student_school from (${FIND_SESSION}) found
+  where denial is null and claim is null and "expiresAt" >= $2`;
+
+/** A session that expires before this is renewed: at most hourly, so that a read is not also a write. */
+export function renewalMark(now: Date): number {
+  return now.getTime() + LIFETIME - HOUR;
+}
 
 interface SessionRow extends Student {
   authMethod: AuthMethod;
@@ -96,8 +109,7 @@ export async function resumeSession(
     return resumeSession({ db, pool }, tokenHash, now);
   }
 
-  // Renewed at most hourly, so that a read is not also a write.
-  if (now.getTime() + LIFETIME - expiresAt > HOUR) {
+  if (expiresAt < renewalMark(now)) {
     await changeSession(db, tokenHash, { expiresAt: expiryFrom(now) });
   }
   return { tokenHash, authMethod, access: denial ?? { id, schoolId, accountId } };

@@ -40,9 +40,9 @@ export async function findResponse(
   return rows[0] ? (JSON.parse(rows[0].json) as QuestionnaireResponse) : null;
 }
 
-/** A condition on `cycles`, in a statement whose $2 is the school, $3 the cycle and $4 the time now. */
-export function inTimeForCycle(madeAt: string): string {
-  return `id = $3 and school_id = $2 and opens_at <= $4 and ${madeAt} < closes_at`;
+/** A condition on `cycles`, in a statement whose $3 is the cycle and $4 the time now. */
+export function inTimeForCycle(school: string, madeAt: string): string {
+  return `id = $3 and school_id = ${school} and opens_at <= $4 and ${madeAt} < closes_at`;
 }
 
 /** Explains a write that changed nothing: the response is locked, or the cycle is not open to them. */

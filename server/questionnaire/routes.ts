@@ -7,9 +7,10 @@ import {
   Report,
   Submission,
 } from '@fivefold/core/shapes/questionnaire';
+import { admit, tokenHashOf } from '../auth/guard';
 import type { Routes } from '../parts';
 import { STATEMENTS } from '../programme/statements';
-import { findResponse } from './responses';
+import { findResponse, submittedOrRefuse } from './responses';
 import { saveDraft } from './saveDraft';
 import { submit } from './submit';
 
@@ -34,6 +35,9 @@ export const questionnaireRoutes: Routes = async (api, parts) => {
   api.put(
     '/questionnaire/draft',
     {
+      config: { guardsItself: true },
+      // As on every route, someone who may not call it is told that before anything else.
+      errorHandler: (error, request) => admit(request, parts).then(() => Promise.reject(error)),
       schema: {
         summary: 'Merge answers into the draft, one by one',
         body: DraftSave,
@@ -41,10 +45,16 @@ export const questionnaireRoutes: Routes = async (api, parts) => {
         response: { 200: Type.Unsafe<string>(QuestionnaireResponse) },
       },
     },
-    async ({ student, body }, reply) =>
-      reply
-        .type('application/json; charset=utf-8')
-        .send(await saveDraft(parts, student, body, clock())),
+    async (request, reply) => {
+      const now = clock();
+      const save = (): Promise<string | undefined> =>
+        saveDraft(parts, tokenHashOf(request), request.body, now);
+      // Admitting renews a session that was due for it, and the save then goes through.
+      const saved = (await save()) ?? (await admit(request, parts).then(save));
+      const json =
+        saved ?? JSON.stringify(await submittedOrRefuse(db, request.student, request.body.cycleId));
+      return reply.type('application/json; charset=utf-8').send(json);
+    },
   );
 
   api.post(

@@ -1,20 +1,22 @@
 import { Refusal } from '@fivefold/core/refusals';
 import type { DraftSave } from '@fivefold/core/shapes/questionnaire';
-import type { Student } from '../auth/sessions';
+import { ADMITTED_STUDENT, renewalMark } from '../auth/sessions';
 import type { Database } from '../database/connection';
 import { onConflictLatestWins, stampValues } from '../database/latestWins';
 import { requireKnownItems } from './answerChecks';
-import { inTimeForCycle, SELECT_RESPONSE_JSON, submittedOrRefuse } from './responses';
+import { inTimeForCycle, SELECT_RESPONSE_JSON } from './responses';
 
-// The busiest call in Fivefold, so it is a single prepared statement. Touching the response's row
-// makes it wait for a submit in flight, and then find the response locked.
+// The busiest call in Fivefold, so it is a single prepared statement, session check and all.
+// Touching the response's row makes it wait for a submit in flight, and then find the response locked.
 export const SAVE_DRAFT = `
-  with in_time as (
+  with caller as (${ADMITTED_STUDENT}), in_time as (
     select edit.*
-    from cycles, unnest($5::text[], $6::smallint[], $7::timestamptz[]) edit (item_id, value, stamp)
-    where ${inTimeForCycle('least(stamp, $4)')}
+    from caller, cycles,
+      unnest($5::text[], $6::smallint[], $7::timestamptz[]) edit (item_id, value, stamp)
+    where ${inTimeForCycle('student_school', 'least(stamp, $4)')}
   ), response as (
-    insert into responses (student_id, cycle_id) select $1, $3 where exists (select from in_time)
+    insert into responses (student_id, cycle_id)
+    select student_id, $3 from caller where exists (select from in_time)
     on conflict (student_id, cycle_id) do update set submitted_at = null
       where responses.submitted_at is null
     returning *
@@ -31,13 +33,16 @@ export const SAVE_DRAFT = `
   )
   ${SELECT_RESPONSE_JSON}`;
 
-/** Merges answers into the student's draft, and gives the QuestionnaireResponse as JSON. */
+/**
+ * Merges answers into the caller's draft, and gives the QuestionnaireResponse as JSON. It gives
+ * nothing if their session needs attention, the response is locked or the cycle is not open.
+ */
 export async function saveDraft(
-  { db, pool }: Database,
-  student: Student,
+  { pool }: Database,
+  tokenHash: string,
   { cycleId, answers, answeredAt }: DraftSave,
   now: Date,
-): Promise<string> {
+): Promise<string | undefined> {
   requireKnownItems(answers);
   const itemIds = Object.keys(answers);
   if (itemIds.length === 0) throw new Refusal('invalid', 'answers is empty');
@@ -50,8 +55,8 @@ export async function saveDraft(
     name: 'save-draft',
     text: SAVE_DRAFT,
     values: [
-      student.id,
-      student.schoolId,
+      tokenHash,
+      renewalMark(now),
       cycleId,
       now.toISOString(),
       itemIds,
@@ -59,5 +64,5 @@ export async function saveDraft(
       stamps,
     ],
   });
-  return rows[0]?.json ?? JSON.stringify(await submittedOrRefuse(db, student, cycleId));
+  return rows[0]?.json;
 }

@@ -12,7 +12,7 @@ import { inTimeForCycle, submittedOrRefuse } from './responses';
 // locks the response makes the Report, and its answers replace whatever the draft held.
 const SUBMIT = `
   with cycle as (
-    select number from cycles where ${inTimeForCycle('$4')}
+    select number from cycles where ${inTimeForCycle('$2', '$4')}
   ), response as (
     insert into responses (student_id, cycle_id, submitted_at) select $1, $3, $4 from cycle
     on conflict (student_id, cycle_id) do update set submitted_at = $4

@@ -1,11 +1,13 @@
 import { DEMO_PASSWORD } from '@fivefold/dev/demo/logins';
 import { hashPassword } from '@fivefold/server/auth/passwords';
 
+export const STUDENTS_A_SCHOOL = 1100;
+
 /**
  * Fills an empty database with signed-in students, in schools with one open cycle and some closed.
  * Student n is s<n>@trust.example, with the session token t<n>.
  */
-export async function seedTrust(pool, { students, perSchool = 1100, pastCycles = 0 }) {
+export async function seedTrust(pool, { students, perSchool = STUDENTS_A_SCHOOL, pastCycles = 0 }) {
   const id = (kind, number) => `md5('${kind}' || (${number}))::uuid`;
   const digest = (text) => `encode(sha256((${text})::bytea), 'hex')`;
   const email = `'s' || n || '@trust.example'`;
