@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { PETALS } from '../config/theme';
 
-interface MarkProps {
+export interface MarkProps {
   size: number;
 }
 

@@ -26,7 +26,7 @@
       #root {
         display: flex;
       }
-      #root > svg {
+      #root > img {
         margin: auto;
       }
       /* Boxes and words lay out as React Native's View and Text do. :where lets any class override. */
@@ -103,27 +103,7 @@
   <body>
     <noscript>Fivefold needs JavaScript. Turn it on, then load this page again.</noscript>
     <div id="root">
-      <svg
-        role="img"
-        aria-label="Fivefold is loading"
-        width="96"
-        height="96"
-        viewBox="-50 -50 100 100"
-        stroke-width="7"
-        stroke-linejoin="round">
-        <defs>
-          <path
-            id="petal"
-            d="M0-44L11.5-24L0-9L-11.5-24Z"
-            fill="currentColor"
-            stroke="currentColor" />
-        </defs>
-        <use href="#petal" color="#8B5CF6" />
-        <use href="#petal" color="#F97316" transform="rotate(72)" />
-        <use href="#petal" color="#3B82F6" transform="rotate(144)" />
-        <use href="#petal" color="#10B981" transform="rotate(216)" />
-        <use href="#petal" color="#EC4899" transform="rotate(288)" />
-      </svg>
+      <img src="/mark.svg" alt="Fivefold is loading" width="96" height="96" fetchpriority="high" />
     </div>
   </body>
 </html>
