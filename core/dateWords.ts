@@ -3,7 +3,9 @@ import { daysBetween, type Day } from './schoolClock';
 import { unbroken } from './text';
 
 function spell(dayOrWallTime: string, format: string): string {
-  return unbroken(moment.utc(dayOrWallTime).format(format));
+  // Moment is several times slower at reading the text.
+  const time = Date.parse(dayOrWallTime.includes('T') ? `${dayOrWallTime}Z` : dayOrWallTime);
+  return unbroken(moment.utc(time).format(format));
 }
 
 /** 12 Mar */

@@ -14,8 +14,8 @@ export function nextReviewDay({ confidence, lastReviewedAt }: Reviewed, today: D
 
 /** The topics that are due: the most overdue first, and then the least confident. */
 export function topicsToRevisit<Topic extends Reviewed>(topics: Topic[], today: Day): Topic[] {
-  return ascending(
-    topics.filter((topic) => nextReviewDay(topic, today) <= today),
-    (topic) => `${nextReviewDay(topic, today)} ${topic.confidence}`,
-  );
+  const due = topics
+    .map((topic) => ({ topic, day: nextReviewDay(topic, today) }))
+    .filter(({ day }) => day <= today);
+  return ascending(due, ({ topic, day }) => `${day} ${topic.confidence}`).map(({ topic }) => topic);
 }

@@ -1,8 +1,9 @@
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
+import { PaperProvider, ThemeProvider, useTheme as usePaperTheme } from 'react-native-paper';
 import type { IconName } from '../config/icons';
-import { BACKDROP, INK, type Theme } from '../config/theme';
+import { BACKDROP, INK } from '../config/theme';
 import { useTheme } from '../hooks/display';
+import { useReducedMotion } from '../hooks/useReducedMotion';
 import Icon from './Icon';
 
 // Paper draws its icons from our small font, and so never loads the whole one.
@@ -18,27 +19,32 @@ const SETTINGS = {
   }): ReactElement => <Icon name={name as IconName} color={color} size={size} />,
 };
 
-/** Leaves `animation` out, so that Paper follows the system's reduced-motion setting. */
-function paperTheme(theme: Theme): Partial<MD3Theme> {
-  const dark = theme.scheme === 'dark';
-  return {
-    dark,
-    colors: {
-      ...(dark ? MD3DarkTheme : MD3LightTheme).colors,
-      primary: theme.amber.text,
-      surface: theme.card,
-      onSurface: theme.ink,
-      backdrop: BACKDROP,
-    },
-  };
+// Paper's own themes are reached through its provider: importing them would bundle all of Paper.
+function Recoloured({ children }: PropsWithChildren): ReactElement {
+  const stock = usePaperTheme();
+  const { amber, card, ink } = useTheme();
+  const still = useReducedMotion();
+  const theme = useMemo(
+    () => ({
+      ...stock,
+      animation: { scale: still ? 0 : 0.5 },
+      colors: {
+        ...stock.colors,
+        primary: amber.text,
+        surface: card,
+        onSurface: ink,
+        backdrop: BACKDROP,
+      },
+    }),
+    [stock, still, amber, card, ink],
+  );
+  return <ThemeProvider theme={theme}>{children}</ThemeProvider>;
 }
 
 export default function PaperTheme({ children }: PropsWithChildren): ReactElement {
-  const theme = useTheme();
-  const paper = useMemo(() => paperTheme(theme), [theme]);
   return (
-    <PaperProvider theme={paper} settings={SETTINGS}>
-      {children}
+    <PaperProvider settings={SETTINGS}>
+      <Recoloured>{children}</Recoloured>
     </PaperProvider>
   );
 }

@@ -45,8 +45,7 @@ export default function MonthGrid({ month, describe }: MonthGridProps): ReactEle
   const grid = useMemo(
     () => (
       <Calendar
-        key={month}
-        current={month}
+        initialDate={month}
         firstDay={1}
         hideExtraDays
         customHeader={Weekdays}

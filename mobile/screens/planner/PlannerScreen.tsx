@@ -5,6 +5,7 @@ import EmptyState from '../../components/EmptyState';
 import { listGroup } from '../../components/GroupedList';
 import ListScreen from '../../components/ListScreen';
 import { SECTION_LOOKS } from '../../config/looks';
+import { useDeferredList } from '../../hooks/useDeferredList';
 import { useStudent } from '../../stores/context';
 import { editTask } from '../../stores/editor';
 import { useTasks, type Task } from '../../stores/planning';
@@ -53,5 +54,5 @@ export default function PlannerScreen(): ReactElement {
     return () => clearTimeout(timer);
   }, [tasks]);
 
-  return <TaskList tasks={settled} />;
+  return <TaskList tasks={useDeferredList(settled)} />;
 }

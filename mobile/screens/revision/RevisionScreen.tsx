@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { relativeDay } from '@fivefold/core/dateWords';
 import { nextReviewDay, topicsToRevisit } from '@fivefold/core/revision';
 import type { Day } from '@fivefold/core/schoolClock';
@@ -10,6 +10,7 @@ import { listGroup } from '../../components/GroupedList';
 import HeroCard from '../../components/HeroCard';
 import ListScreen from '../../components/ListScreen';
 import { SECTION_LOOKS } from '../../config/looks';
+import { useDeferredList } from '../../hooks/useDeferredList';
 import { editTopic, reviewTopic } from '../../stores/editor';
 import { useTopics, type Topic } from '../../stores/planning';
 import { useToday } from '../../stores/time';
@@ -49,8 +50,7 @@ function leadCard(due: Topic | undefined, topics: Topic[], today: Day): ReactEle
   );
 }
 
-export default function RevisionScreen(): ReactElement {
-  const topics = useTopics();
+const TopicList = memo(function TopicList({ topics }: { topics: Topic[] }): ReactElement {
   const today = useToday();
   const due = topicsToRevisit(topics, today);
   const groups = bySubject(topics).map(({ name, topics: items }) =>
@@ -75,4 +75,8 @@ export default function RevisionScreen(): ReactElement {
       }
     />
   );
+});
+
+export default function RevisionScreen(): ReactElement {
+  return <TopicList topics={useDeferredList(useTopics())} />;
 }

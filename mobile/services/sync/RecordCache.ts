@@ -91,9 +91,8 @@ export class RecordCache {
     const held = this.tables[name];
     // Even an empty table is stored, to tell it from one never fetched.
     const changed = new Set<number>(held ? [] : Array(PARTS).keys());
-    for (const id of [...next.keys(), ...(held?.keys() ?? [])]) {
-      if (next.get(id) !== held?.get(id)) changed.add(partOf(id));
-    }
+    next.forEach((row, id) => row !== held?.get(id) && changed.add(partOf(id)));
+    held?.forEach((_, id) => !next.has(id) && changed.add(partOf(id)));
     if (changed.size > 0) this.tables = { ...this.tables, [name]: next };
     return changed;
   }
