@@ -10,7 +10,9 @@ import {
 import { Dialog, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Look } from '../config/looks';
-import { useTheme } from '../hooks/display';
+import { useLayout, useTheme } from '../hooks/display';
+import { usePageEvent } from '../hooks/usePageEvent';
+import Box from './Box';
 import IconHeading from './IconHeading';
 
 const MARGIN = 16;
@@ -20,6 +22,8 @@ interface AppModalProps {
   title: string;
   look: Look;
   onDismiss: () => void;
+  /** The buttons. They stay in view while the rest scrolls, unless large text needs the room. */
+  actions: ReactNode;
   children: ReactNode;
 }
 
@@ -28,12 +32,16 @@ export default function AppModal({
   title,
   look,
   onDismiss,
+  actions,
   children,
 }: AppModalProps): ReactElement {
   const { card } = useTheme();
+  const { cramped } = useLayout();
   const { top, bottom } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const [aboveKeyboard, setAboveKeyboard] = useState(height);
+  // The browser's Back.
+  usePageEvent('popstate', onDismiss);
 
   // In points, because on iOS Paper shares these styles between two views, which breaks percentages.
   const frame = {
@@ -46,6 +54,7 @@ export default function AppModal({
     backgroundColor: card,
   } as const;
 
+  const footer = <Box className="gap-3 px-5 pb-5 pt-2.5">{actions}</Box>;
   const dialog = (
     <KeyboardAvoidingView behavior="padding" className="flex-1">
       <View
@@ -53,11 +62,13 @@ export default function AppModal({
         onLayout={({ nativeEvent }) => setAboveKeyboard(nativeEvent.layout.height)}>
         <Dialog visible onDismiss={onDismiss} style={frame}>
           <ScrollView keyboardShouldPersistTaps="handled">
-            <View className="gap-4 px-5 pb-5">
+            <Box className="gap-4 px-5 pb-1.5">
               <IconHeading {...look} title={title} />
               {children}
-            </View>
+            </Box>
+            {cramped && footer}
           </ScrollView>
+          {!cramped && footer}
         </Dialog>
       </View>
     </KeyboardAvoidingView>

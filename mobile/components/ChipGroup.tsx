@@ -3,7 +3,7 @@ import { DIMENSION_NAMES, type Dimension } from '@fivefold/core/dimensions';
 import { DIMENSION_LOOKS, type Look } from '../config/looks';
 import { useTheme } from '../hooks/display';
 import AppText from './AppText';
-import Box from './Box';
+import Gradient from './Gradient';
 import Icon from './Icon';
 import RadioGroup from './RadioGroup';
 
@@ -23,14 +23,15 @@ function Chip({ label, hue, icon, chosen }: ChipLook & { chosen: boolean }): Rea
     ? [colours?.gradient[0] ?? theme.ink, colours?.onGradient ?? theme.page]
     : [colours?.tint ?? theme.well, colours?.text ?? theme.ink];
   return (
-    <Box
+    <Gradient
+      hue={chosen ? hue : undefined}
       className="min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-xl px-3"
       style={{ backgroundColor: ground }}>
       {icon && <Icon name={chosen ? 'check' : icon} color={text} size={17} />}
       <AppText variant="strong" color={text} className="shrink">
         {label}
       </AppText>
-    </Box>
+    </Gradient>
   );
 }
 

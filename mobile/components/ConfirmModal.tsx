@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import type { Look } from '../config/looks';
 import AppModal from './AppModal';
 import AppText from './AppText';
-import Box from './Box';
 import Button from './Button';
 
 interface ConfirmModalProps {
@@ -26,15 +25,17 @@ export default function ConfirmModal({
   onCancel,
   children,
 }: ConfirmModalProps): ReactElement {
+  // The way out comes first, so that it is what a stray Enter presses.
+  const actions = (
+    <>
+      <Button label={cancelLabel} kind="quiet" onPress={onCancel} />
+      <Button label={confirmLabel} hue={look.hue} onPress={onConfirm} />
+    </>
+  );
   return (
-    <AppModal title={title} look={look} onDismiss={onCancel}>
+    <AppModal title={title} look={look} actions={actions} onDismiss={onCancel}>
       <AppText muted>{detail}</AppText>
       {children}
-      {/* The way out comes first, so that it is what a stray Enter presses. */}
-      <Box className="gap-3">
-        <Button label={cancelLabel} kind="quiet" onPress={onCancel} />
-        <Button label={confirmLabel} hue={look.hue} onPress={onConfirm} />
-      </Box>
     </AppModal>
   );
 }

@@ -5,8 +5,9 @@ import { useTheme } from '../hooks/display';
 import AppModal from './AppModal';
 import Box from './Box';
 import Button from './Button';
+import Icon from './Icon';
 import Notice from './Notice';
-import TextLink from './TextLink';
+import Tappable from './Tappable';
 
 interface FormModalProps<Values extends FieldValues> {
   title: string;
@@ -33,9 +34,8 @@ export default function FormModal<Values extends FieldValues>({
   const { isDirty } = useFormState({ control });
   const dismiss = isDirty ? () => setAsking(true) : onClose;
 
-  return (
-    <AppModal title={title} look={look} onDismiss={dismiss}>
-      {children}
+  const actions = (
+    <>
       {asking && (
         <Notice
           hue="amber"
@@ -43,7 +43,19 @@ export default function FormModal<Values extends FieldValues>({
           title="Save your changes, or discard them?"
         />
       )}
-      <Box className="flex-row flex-wrap gap-3">
+      <Box className="flex-row flex-wrap items-center gap-2">
+        {onDelete && (
+          <Tappable
+            aria-label="Delete"
+            ground={red.tint}
+            className="size-13 items-center justify-center rounded-card"
+            onPress={() => {
+              onClose();
+              onDelete();
+            }}>
+            <Icon name="trash-can-outline" color={red.text} size={24} />
+          </Tappable>
+        )}
         {asking ? (
           <Button label="Discard" kind="tinted" hue="red" onPress={onClose} className="grow" />
         ) : (
@@ -51,17 +63,11 @@ export default function FormModal<Values extends FieldValues>({
         )}
         <Button label="Save" onPress={onSave} className="grow-[3]" />
       </Box>
-      {onDelete && (
-        <TextLink
-          label="Delete"
-          color={red.text}
-          className="-my-2 self-center px-4"
-          onPress={() => {
-            onClose();
-            onDelete();
-          }}
-        />
-      )}
+    </>
+  );
+  return (
+    <AppModal title={title} look={look} actions={actions} onDismiss={dismiss}>
+      {children}
     </AppModal>
   );
 }

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../hooks/display';
-import type { TableName } from '../services/sync/tables';
+import { SECTION_NEEDS } from '../stores/loaded';
 import Box from './Box';
 import Button, { type ButtonProps } from './Button';
 import GroupedList, { type ListGroup } from './GroupedList';
@@ -11,7 +11,6 @@ import { sectionColumn } from './SectionScreen';
 import WhenLoaded from './WhenLoaded';
 
 interface ListScreenProps extends Pick<SectionHeaderProps, 'section' | 'eyebrow'> {
-  needs: TableName[];
   /** The groups of a wide screen's two columns. A phone shows one column after the other. */
   columns: [ListGroup[], ListGroup[]];
   /** Stands across both columns. */
@@ -26,7 +25,6 @@ const hasRows = (groups: ListGroup[]): boolean => groups.some(({ items }) => ite
 
 /** A section whose content is a long list. */
 export default function ListScreen({
-  needs,
   columns,
   tools,
   lead,
@@ -43,7 +41,7 @@ export default function ListScreen({
   const top = (
     <Box className="gap-4 pb-3">
       <SectionHeader {...header} trailing={wide ? addButton : undefined} />
-      <WhenLoaded tables={needs}>
+      <WhenLoaded tables={SECTION_NEEDS[header.section]}>
         {tools}
         {!wide && lead}
         {!hasRows(everything) && empty}

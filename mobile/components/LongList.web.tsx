@@ -4,20 +4,21 @@ import type { Cell, LongListProps } from './LongList';
 import Scroller from './Scroller';
 
 const CELLS_A_PAGE = 7;
-const PAGES_AT_FIRST = 2;
+const PAGES_ALWAYS_DRAWN = 2;
 const USUAL_CELL_HEIGHT = 64;
 
 interface PageProps {
   cells: Cell[];
-  drawnAtFirst: boolean;
+  alwaysDrawn: boolean;
 }
 
 /** A few cells while they are within a screen of being seen, and otherwise a gap of their height. */
-function Page({ cells, drawnAtFirst }: PageProps): ReactElement {
+function Page({ cells, alwaysDrawn }: PageProps): ReactElement {
   const page = useRef<HTMLDivElement>(null);
-  const [gap, setGap] = useState(drawnAtFirst ? undefined : cells.length * USUAL_CELL_HEIGHT);
+  const [gap, setGap] = useState(alwaysDrawn ? undefined : cells.length * USUAL_CELL_HEIGHT);
 
   useEffect(() => {
+    if (alwaysDrawn || !page.current) return;
     const follow = ({
       isIntersecting,
       boundingClientRect: { height },
@@ -26,12 +27,12 @@ function Page({ cells, drawnAtFirst }: PageProps): ReactElement {
       if (height > 0) startTransition(() => setGap(isIntersecting ? undefined : height));
     };
     const observer = new IntersectionObserver((changes) => changes.forEach(follow), {
-      root: page.current?.closest('.overflow-y-auto'),
+      root: page.current.closest('.overflow-y-auto'),
       rootMargin: '100% 0px',
     });
-    if (page.current) observer.observe(page.current);
+    observer.observe(page.current);
     return () => observer.disconnect();
-  }, []);
+  }, [alwaysDrawn]);
 
   return (
     <div ref={page} className="box" style={{ height: gap }}>
@@ -50,7 +51,7 @@ export default function LongList({ cells, header, className }: LongListProps): R
       <div className={className} style={{ paddingBottom: useDockClearance() }}>
         {header}
         {pages.map((page, index) => (
-          <Page key={index} cells={page} drawnAtFirst={index < PAGES_AT_FIRST} />
+          <Page key={index} cells={page} alwaysDrawn={index < PAGES_ALWAYS_DRAWN} />
         ))}
       </div>
     </Scroller>

@@ -5,6 +5,9 @@ import Box from './Box';
 import IconButton from './IconButton';
 import ProgressBar, { type ProgressBarProps } from './ProgressBar';
 
+/** For the item's words, so that a screen reader says them with the title. */
+export const ITEM_ID = 'item';
+
 interface PlayerHeaderProps {
   eyebrow: string;
   title: string;
@@ -30,7 +33,7 @@ export default function PlayerHeader({
           <AppText variant="eyebrow" muted numberOfLines={2}>
             {eyebrow}
           </AppText>
-          <AppText variant="heading" level={1}>
+          <AppText variant="heading" level={1} aria-describedby={ITEM_ID}>
             {title}
           </AppText>
         </Box>

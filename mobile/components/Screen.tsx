@@ -5,7 +5,7 @@ import Box from './Box';
 import ScreenFrame from './ScreenFrame';
 import Scroller, { type ScrollerProps } from './Scroller';
 
-interface ScreenProps extends Pick<ScrollerProps, 'page'> {
+interface ScreenProps extends Pick<ScrollerProps, 'page' | 'latest'> {
   children: ReactNode;
   /** The main action. On a phone it stays under the thumb, unless large text needs the room. */
   footer?: ReactNode;
@@ -21,7 +21,7 @@ export default function Screen({
   footer,
   centred,
   long,
-  page,
+  ...scrolling
 }: ScreenProps): ReactElement {
   const { wide, cramped } = useLayout();
   const bottom = useSafeAreaInsets().bottom + 20;
@@ -30,7 +30,7 @@ export default function Screen({
 
   return (
     <ScreenFrame>
-      <Scroller page={page}>
+      <Scroller {...scrolling}>
         <Box
           className={`${column} grow gap-4 ${wide ? 'pt-8' : 'pt-5'} ${centred ? 'justify-center' : ''}`}
           style={{ paddingBottom: pinned ? 8 : bottom }}>

@@ -24,6 +24,7 @@ export default function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const { cramped, wide } = useLayout();
   const long = !wide && title.length > (onBack ? 10 : 16);
+  const usual = long ? 'statement' : 'title';
   return (
     <Box className={cramped ? 'gap-2' : 'min-h-14 flex-row items-center gap-3'}>
       {onBack && <IconButton icon="arrow-left" label="Go back" onPress={onBack} />}
@@ -31,7 +32,7 @@ export default function ScreenHeader({
         <AppText variant="eyebrow" muted>
           {eyebrow}
         </AppText>
-        <AppText variant={long ? 'statement' : 'title'} level={1}>
+        <AppText variant={title.length > 40 ? 'heading' : usual} level={1}>
           {title}
         </AppText>
       </Box>

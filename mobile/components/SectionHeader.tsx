@@ -3,6 +3,7 @@ import { SECTION_LOOKS, type SectionName } from '../config/looks';
 import { useLayout } from '../hooks/display';
 import { isDocked } from '../navigation/dockLayout';
 import { useGo } from '../navigation/useGo';
+import { useOnceLoaded } from '../stores/loaded';
 import ScreenHeader, { type ScreenHeaderProps } from './ScreenHeader';
 import SyncNotice from './SyncNotice';
 
@@ -14,6 +15,7 @@ export interface SectionHeaderProps extends Pick<ScreenHeaderProps, 'eyebrow' | 
 export default function SectionHeader({
   section,
   title = section,
+  eyebrow,
   ...rest
 }: SectionHeaderProps): ReactElement {
   const { wide } = useLayout();
@@ -21,7 +23,13 @@ export default function SectionHeader({
   const onBack = wide || isDocked(section) ? undefined : () => go.back('Menu');
   return (
     <>
-      <ScreenHeader title={title} look={SECTION_LOOKS[section]} onBack={onBack} {...rest} />
+      <ScreenHeader
+        eyebrow={useOnceLoaded(section, eyebrow)}
+        title={title}
+        look={SECTION_LOOKS[section]}
+        onBack={onBack}
+        {...rest}
+      />
       <SyncNotice />
     </>
   );

@@ -7,7 +7,7 @@ export interface TappableProps extends Pick<
   ViewProps,
   'className' | 'aria-label' | 'aria-checked' | 'aria-busy' | 'aria-expanded'
 > {
-  role?: 'button' | 'checkbox' | 'radio';
+  role?: 'button' | 'checkbox' | 'radio' | 'switch';
   onPress: () => void;
   disabled?: boolean;
   selected?: boolean;

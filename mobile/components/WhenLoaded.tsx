@@ -3,6 +3,7 @@ import { OFFLINE_LOOK } from '../config/looks';
 import { useAttempt } from '../hooks/useAttempt';
 import type { TableName } from '../services/sync/tables';
 import { useApp } from '../stores/context';
+import { useLoaded } from '../stores/loaded';
 import { useRecords } from '../stores/useRecords';
 import Button from './Button';
 import EmptyState from './EmptyState';
@@ -15,17 +16,21 @@ interface WhenLoadedProps {
 
 /** Holds a screen back until the device has its data, so that "not here yet" never reads as "none". */
 export default function WhenLoaded({ tables, children }: WhenLoadedProps): ReactNode {
-  const loaded = useRecords((state) => tables.every((name) => name in state.tables));
-  const online = useRecords(({ connection }) => connection === 'online');
+  const loaded = useLoaded(tables);
+  const connection = useRecords((state) => state.connection);
   const retry = useAttempt(useApp().session.refresh);
 
   if (loaded) return children;
-  if (online) return <Skeleton />;
+  if (connection === 'online') return <Skeleton />;
   return (
     <EmptyState
       look={OFFLINE_LOOK}
       title="This hasn’t loaded yet"
-      detail="Connect once, and after that it will open offline too.">
+      detail={
+        connection === 'offline'
+          ? 'Connect once, and after that it will open offline too.'
+          : 'The problem is at our end. Try again in a minute.'
+      }>
       <Button label="Try again" icon="refresh" busy={retry.busy} onPress={retry.run} />
     </EmptyState>
   );

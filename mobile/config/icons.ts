@@ -53,6 +53,7 @@ export const ICON_NAMES = [
   'send',
   'shield-check-outline',
   'telescope',
+  'trash-can-outline',
   'trophy',
   'undo',
   'view-dashboard',

@@ -1,11 +1,11 @@
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
+import { create } from 'zustand';
 import { Refusal } from '@fivefold/core/refusals';
 import type { Provider, ProviderProblem, Providers } from '@fivefold/core/shapes/auth';
 import { providerBrowser } from '../services/providerBrowser';
 import type { ProviderVisit } from '../services/ProviderVisit';
 import { keepTrying } from '../services/retrying';
-import { useApp, type AppStores } from './context';
+import type { AppStores } from './context';
 import { enter, useKeepSignedIn } from './signIn';
 
 export const PROVIDER_NAMES: Record<Provider, string> = {
@@ -24,12 +24,16 @@ function explain(problem: ProviderProblem, name: string): string {
   }
 }
 
-/** The providers that this server offers. */
+const useOffered = create<Partial<Providers>>(() => ({}));
+
+/** Keeps asking which providers this server offers, until the returned function is called. */
+export function findProviders({ api }: AppStores): () => void {
+  return keepTrying(async () => useOffered.setState(await api.providers()));
+}
+
 export function useProviders(): Provider[] {
-  const { api } = useApp();
-  const [offered, setOffered] = useState<Providers>();
-  useEffect(() => keepTrying(() => api.providers().then(setOffered)), [api]);
-  return (Object.keys(PROVIDER_NAMES) as Provider[]).filter((provider) => offered?.[provider]);
+  const offered = useOffered();
+  return (Object.keys(PROVIDER_NAMES) as Provider[]).filter((provider) => offered[provider]);
 }
 
 export async function visitProvider(

@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { beforeEach, test } from 'vitest';
 import { seedDemo } from '@fivefold/dev/demo/seed';
+import { awkwardStates } from '../support/awkwardStates';
 import { expect, LAPTOP, PHONE, startJourneys } from '../support/journey';
 import { tour } from '../support/tour';
 
@@ -10,15 +11,23 @@ beforeEach(() => world.db.deleteFrom('responses').where('submittedAt', 'is', nul
 
 const A_LONG_WALK = 240_000;
 
+const WALKS = {
+  'filled screen or dialog': tour,
+  'empty, overfull or failing screen': (page, look) => awkwardStates(world, page, look),
+};
+const [FILLED, AWKWARD] = Object.keys(WALKS);
+
 test.each([
-  ['light', PHONE],
-  ['dark', LAPTOP],
+  [FILLED, 'light', PHONE],
+  [FILLED, 'dark', LAPTOP],
+  [AWKWARD, 'light', LAPTOP],
+  [AWKWARD, 'dark', PHONE],
 ])(
-  'axe finds nothing on any screen in the %s theme',
-  async (colorScheme, viewport) => {
+  'axe finds nothing on any %s in the %s theme',
+  async (walk, colorScheme, viewport) => {
     const page = await openDevice({ colorScheme, viewport, reducedMotion: 'reduce' });
     const findings = [];
-    await tour(page, async (screen) => {
+    await WALKS[walk](page, async (screen) => {
       const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
       findings.push(
         ...violations.map(({ id, nodes }) => `${screen}: ${id}: ${nodes[0].html.slice(0, 200)}`),
@@ -45,9 +54,9 @@ function clippedText() {
     .map((element) => element.textContent);
 }
 
-test(
-  'at 200% text on a 320 px screen, everything can be read and reached',
-  async () => {
+test.each([FILLED, AWKWARD])(
+  'every %s can be read and reached with double-size text at 320 px',
+  async (walk) => {
     const page = await openDevice({ viewport: { width: 320, height: 568 } });
     const devtools = await page.context().newCDPSession(page);
     await devtools.send('Page.enable');
@@ -56,7 +65,7 @@ test(
     await expect(page.getByText('Keep me signed in')).toHaveCSS('font-size', '30px');
 
     const findings = [];
-    await tour(page, async (screen) =>
+    await WALKS[walk](page, async (screen) =>
       findings.push(...(await page.evaluate(clippedText)).map((words) => `${screen}: ${words}`)),
     );
     expect(findings).toEqual([]);

@@ -70,7 +70,7 @@ export default function ActivitiesScreen({
           ? `${countComplete(entries)} of ${entries.length} complete`
           : 'Things to try'
       }
-      needs={['activities']}
+
       tools={
         <ChipGroup
           label="Show activities for"

@@ -79,7 +79,7 @@ export default function AssignmentsScreen(): ReactElement {
     <ListScreen
       section="Assignments"
       eyebrow={badge > 0 ? `${badge} new` : 'From your teachers'}
-      needs={['homework']}
+
       lead={homework.length > 0 ? totals : undefined}
       columns={[current, past]}
       empty={

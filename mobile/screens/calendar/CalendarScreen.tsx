@@ -25,10 +25,7 @@ export default function CalendarScreen(): ReactElement {
     windows.find(({ first, last }) => first <= day && day <= last);
 
   return (
-    <SectionScreen
-      section="Calendar"
-      eyebrow={useCalendarSummary()}
-      needs={['cycles', 'tasks', 'homework']}>
+    <SectionScreen section="Calendar" eyebrow={useCalendarSummary()}>
       <Columns>
         <MonthCard
           today={today}

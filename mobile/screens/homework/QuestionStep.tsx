@@ -9,7 +9,7 @@ import Button from '../../components/Button';
 import Field from '../../components/Field';
 import Gradient from '../../components/Gradient';
 import Icon from '../../components/Icon';
-import PlayerHeader from '../../components/PlayerHeader';
+import PlayerHeader, { ITEM_ID } from '../../components/PlayerHeader';
 import SaveStatus from '../../components/SaveStatus';
 import Screen from '../../components/Screen';
 import { filledText } from '../../config/formRules';
@@ -69,7 +69,7 @@ export default function QuestionStep({
     </>
   );
   return (
-    <Screen footer={footer}>
+    <Screen footer={footer} latest={mark ? 'mark' : given && 'answer'}>
       <PlayerHeader
         eyebrow={set.title}
         title={`${number} of ${set.items.length}`}
@@ -86,7 +86,7 @@ export default function QuestionStep({
         <AppText
           variant={prompt.length > LONG_PROMPT ? 'label' : 'statement'}
           level={2}
-          id="question">
+          id={ITEM_ID}>
           {prompt}
         </AppText>
       </Box>
@@ -94,7 +94,7 @@ export default function QuestionStep({
         control={control}
         name="text"
         label="Your answer"
-        describedBy="question"
+        describedBy={ITEM_ID}
         accessibilityHint={prompt}
         icon="pencil-outline"
         autoFocus

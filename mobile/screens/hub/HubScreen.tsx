@@ -41,20 +41,21 @@ export default function HubScreen(): ReactElement {
           className="rounded-card">
           <Avatar name={profile.displayName} />
         </Tappable>
-      }
-      needs={['cycles', 'reports']}>
-      <Columns>
-        <CycleCard />
-        <LatestScores />
-      </Columns>
-      <WhenLoaded tables={['tasks', 'homework']}>
+      }>
+      <WhenLoaded tables={['cycles', 'reports']}>
         <Columns>
-          <TodayTasks />
-          <ComingUp />
+          <CycleCard />
+          <LatestScores />
         </Columns>
-        <SectionTiles
-          sections={wide ? ['Activities', 'Assignments', 'Revision'] : ['Activities', 'Revision']}
-        />
+        <WhenLoaded tables={['tasks', 'homework']}>
+          <Columns>
+            <TodayTasks />
+            <ComingUp />
+          </Columns>
+          <SectionTiles
+            sections={wide ? ['Activities', 'Assignments', 'Revision'] : ['Activities', 'Revision']}
+          />
+        </WhenLoaded>
       </WhenLoaded>
     </SectionScreen>
   );

@@ -6,6 +6,7 @@ import { SECTION_LOOKS } from '../../config/looks';
 import { useLayout } from '../../hooks/display';
 import { useGo } from '../../navigation/useGo';
 import { useBadge } from '../../stores/assignments';
+import { useOnceLoaded } from '../../stores/loaded';
 import {
   useActivitiesSummary,
   useAssignmentsSummary,
@@ -34,7 +35,7 @@ const SectionTile = memo(function SectionTile({ section }: { section: TileName }
     <Tile
       {...SECTION_LOOKS[section]}
       title={section}
-      summary={useSummary()}
+      summary={useOnceLoaded(section, useSummary())}
       flag={section === 'Assignments' && badge > 0 ? `${badge} new` : undefined}
       onPress={() => go.to(section)}
     />

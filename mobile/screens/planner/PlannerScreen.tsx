@@ -30,7 +30,7 @@ const TaskList = memo(function TaskList({ tasks }: { tasks: Task[] }): ReactElem
     <ListScreen
       section="Planner"
       eyebrow={`${dueToday || 'Nothing'} due today`}
-      needs={['tasks']}
+
       columns={[groups.slice(0, 2), groups.slice(2)]}
       add={{ label: 'Add task', onPress: editTask }}
       empty={

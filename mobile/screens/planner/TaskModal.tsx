@@ -61,7 +61,7 @@ export default function TaskModal({ task }: TaskModalProps): ReactElement {
         name="title"
         label="Title"
         icon="pencil-outline"
-        placeholder="What do you need to do?"
+        placeholder="What needs doing?"
         autoFocus={!title}
         autoComplete="off"
         enterKeyHint="done"

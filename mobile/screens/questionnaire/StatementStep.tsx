@@ -1,21 +1,21 @@
 import type { ReactElement } from 'react';
 import { shortDate } from '@fivefold/core/dateWords';
-import { SCALE, type ScalePoint } from '@fivefold/core/limits';
+import type { ScalePoint } from '@fivefold/core/limits';
 import type { QuestionItem } from '@fivefold/core/shapes/questionnaire';
 import AppText from '../../components/AppText';
 import Box from '../../components/Box';
 import Button from '../../components/Button';
 import Pill from '../../components/Pill';
-import PlayerHeader from '../../components/PlayerHeader';
+import PlayerHeader, { ITEM_ID } from '../../components/PlayerHeader';
 import SaveStatus from '../../components/SaveStatus';
 import Screen from '../../components/Screen';
 import TextLink from '../../components/TextLink';
 import { useLayout } from '../../hooks/display';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useKeys } from '../../hooks/useKeys';
 import { useStudent } from '../../stores/context';
 import { giveAnswer, type Sitting } from '../../stores/questionnaire';
 import AgreementScale from './AgreementScale';
+import { useAnswerKeys } from './useAnswerKeys';
 
 interface StatementStepProps {
   sitting: Sitting;
@@ -48,15 +48,7 @@ export default function StatementStep({
     void giveAnswer(student, cycle.id, item.id, value);
   }
 
-  useKeys((event) => {
-    const point = SCALE.find((candidate) => String(candidate) === event.key);
-    if (point) choose(point);
-    if (event.key === 'Enter' && answer && !(event.target as Element).closest('[role=button], a')) {
-      // Otherwise the option that has the focus would take this Enter as its own.
-      event.preventDefault();
-      onNext();
-    }
-  });
+  useAnswerKeys(choose, answer && onNext);
 
   const footer = (
     <>
@@ -91,7 +83,11 @@ export default function StatementStep({
             Thinking about this term
           </AppText>
         )}
-        <AppText variant={short ? 'heading' : 'statement'} level={2} aria-live="polite">
+        <AppText
+          variant={short ? 'heading' : 'statement'}
+          level={2}
+          aria-live="polite"
+          id={ITEM_ID}>
           {item.text}
         </AppText>
       </Box>

@@ -20,11 +20,7 @@ function NoReport(): ReactElement {
   const today = useToday();
   const { open, next } = useQuestionnaire();
   return (
-    <SectionScreen
-      section="Report"
-      title="Your report"
-      eyebrow="Five study habits"
-      needs={['reports', 'cycles']}>
+    <SectionScreen section="Report" title="Your report" eyebrow="Five study habits">
       <EmptyState
         look={SECTION_LOOKS.Report}
         title="No report yet"

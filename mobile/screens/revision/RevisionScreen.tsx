@@ -62,7 +62,7 @@ const TopicList = memo(function TopicList({ topics }: { topics: Topic[] }): Reac
     <ListScreen
       section="Revision"
       eyebrow={due.length > 0 ? `${due.length} to revisit` : 'Little and often'}
-      needs={['topics']}
+
       lead={leadCard(due[0], topics, today)}
       columns={[groups.slice(0, half), groups.slice(half)]}
       add={{ label: 'Add topic', onPress: editTopic }}

@@ -1,28 +1,18 @@
 import { useState, type ReactElement } from 'react';
-import { Platform } from 'react-native';
-import { Switch } from 'react-native-paper';
 import Box from '../../components/Box';
 import IconSquare from '../../components/IconSquare';
 import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
 import ProblemNotice from '../../components/ProblemNotice';
 import TextLink from '../../components/TextLink';
-import { WHITE } from '../../config/theme';
-import { useTheme } from '../../hooks/display';
+import Toggle from '../../components/Toggle';
 import { useAttempt } from '../../hooks/useAttempt';
 import { notifier } from '../../services/push/notifier';
 import { useStudent } from '../../stores/context';
 import { setNotifications, useNotificationsAllowed } from '../../stores/notifications';
 
-// Left alone, the web's switch is small and has a teal thumb.
-const ON_THE_WEB = Platform.OS === 'web' && {
-  activeThumbColor: WHITE,
-  style: { height: 28, width: 52 },
-};
-
 export default function NotificationsRow(): ReactElement {
   const student = useStudent();
-  const { green, faint } = useTheme();
   const allowed = useNotificationsAllowed();
   const [refused, setRefused] = useState(false);
   const change = useAttempt(async (on: boolean) =>
@@ -30,13 +20,10 @@ export default function NotificationsRow(): ReactElement {
   );
 
   const toggle = (
-    <Switch
-      aria-label="Allow notifications"
-      value={Boolean(allowed) && student.profile.notificationsEnabled}
-      onValueChange={change.run}
-      thumbColor={WHITE}
-      trackColor={{ true: green.gradient[0], false: faint }}
-      {...ON_THE_WEB}
+    <Toggle
+      label="Allow notifications"
+      on={Boolean(allowed) && student.profile.notificationsEnabled}
+      onChange={change.run}
     />
   );
   return (
