@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { CLEAR } from '../config/theme';
 import { useTheme } from '../hooks/display';
 import Box from './Box';
 import Icon from './Icon';
@@ -16,7 +17,7 @@ export default function TickBox({ ticked }: TickBoxProps): ReactElement {
     <Box
       className="size-7 items-center justify-center rounded-md border-2 border-faint"
       style={ticked ? fill : undefined}>
-      <Icon name="check" color={ticked ? green.onGradient : 'transparent'} size={18} />
+      <Icon name="check" color={ticked ? green.onGradient : CLEAR} size={18} />
     </Box>
   );
 }

@@ -1,6 +1,8 @@
 export type Scheme = 'light' | 'dark';
 
 export const WHITE = '#FFFFFF';
+/** For hidden text. Android takes 'transparent' for no colour at all, and draws it in black. */
+export const CLEAR = '#FFFFFF00';
 export const INK = '#111827';
 
 export const NEUTRALS = {

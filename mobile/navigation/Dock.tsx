@@ -35,22 +35,22 @@ export default memo(function Dock({ current }: DockProps): ReactElement {
             section={section}
             here={here}
             badge={badge}
-            className="min-h-17 grow items-center justify-center gap-0.5 rounded-sheet">
+            className="relative min-h-17 grow items-center justify-center gap-0.5 rounded-sheet">
             <Box
-              className="relative h-8 w-13 items-center justify-center rounded-2xl"
+              className="h-8 w-13 items-center justify-center rounded-2xl"
               style={{ backgroundColor: here ? amber.tint : 'transparent' }}>
               <Icon
                 name={here ? SECTION_LOOKS[section].icon : restingIcon}
                 color={here ? amber.text : muted}
                 size={24}
               />
-              {badge > 0 && <Badge count={badge} className="absolute -top-1 left-7" />}
             </Box>
             {!cramped && (
               <AppText variant="tag" muted={!here}>
                 {section}
               </AppText>
             )}
+            {badge > 0 && <Badge count={badge} className="absolute left-1/2 top-1 ml-0.5" />}
           </SectionLink>
         );
       })}

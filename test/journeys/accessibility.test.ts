@@ -1,4 +1,4 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import axe from 'axe-core';
 import { beforeEach, test } from 'vitest';
 import { seedDemo } from '@fivefold/dev/demo/seed';
 import { awkwardStates } from '../support/awkwardStates';
@@ -10,6 +10,14 @@ await seedDemo(world);
 beforeEach(() => world.db.deleteFrom('responses').where('submittedAt', 'is', null).execute());
 
 const A_LONG_WALK = 240_000;
+
+async function violationsOn(page) {
+  // Loading axe takes longer than running it, so each page load does it once.
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  return page.evaluate(
+    async () => (await window.axe.run({ resultTypes: ['violations'], preload: false })).violations,
+  );
+}
 
 const WALKS = {
   'filled screen or dialog': tour,
@@ -28,7 +36,7 @@ test.each([
     const page = await openDevice({ colorScheme, viewport, reducedMotion: 'reduce' });
     const findings = [];
     await WALKS[walk](page, async (screen) => {
-      const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+      const violations = await violationsOn(page);
       findings.push(
         ...violations.map(({ id, nodes }) => `${screen}: ${id}: ${nodes[0].html.slice(0, 200)}`),
       );

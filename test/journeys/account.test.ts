@@ -31,7 +31,7 @@ const toggle = (page) => page.getByRole('switch', { name: 'Allow notifications' 
 
 async function inSettings(student, device = {}) {
   const page = await signedIn(student, device);
-  await button(page, 'Your account').click();
+  await button(page, /your account/).click();
   return page;
 }
 
@@ -62,7 +62,7 @@ describe.each(['Microsoft', 'Google'])('with %s', (provider) => {
 
     const maya = await world.addStudent(school.id);
     await visit(page, maya.email.toUpperCase());
-    await button(page, 'Your account').click();
+    await button(page, /your account/).click();
     await sees(page, maya.email);
     await expect(text(page, 'Change password')).toBeHidden();
   });

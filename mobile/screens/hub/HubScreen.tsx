@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { longDate } from '@fivefold/core/dateWords';
-import { firstName } from '@fivefold/core/names';
+import { firstName, initials } from '@fivefold/core/names';
 import Avatar from '../../components/Avatar';
 import Columns from '../../components/Columns';
 import SectionScreen from '../../components/SectionScreen';
@@ -36,7 +36,7 @@ export default function HubScreen(): ReactElement {
       title={`${greeting}, ${firstName(profile.displayName)}`}
       trailing={
         <Tappable
-          aria-label="Your account"
+          aria-label={`${initials(profile.displayName)}, your account`}
           onPress={() => go.to('Settings')}
           className="rounded-card">
           <Avatar name={profile.displayName} />

@@ -5,7 +5,7 @@ import Box from '../../components/Box';
 import Icon from '../../components/Icon';
 import NumberSquare from '../../components/NumberSquare';
 import RadioGroup from '../../components/RadioGroup';
-import { withAlpha } from '../../config/theme';
+import { CLEAR, withAlpha } from '../../config/theme';
 import { useLayout, useTheme } from '../../hooks/display';
 import { AGREEMENT } from './agreement';
 
@@ -29,7 +29,7 @@ const Option = memo(function Option({ point, chosen }: OptionProps): ReactElemen
       <AppText variant="label" color={chosen ? amber.text : undefined} className="flex-1">
         {AGREEMENT[point]}
       </AppText>
-      <Icon name="check-circle" color={chosen ? amber.text : 'transparent'} size={24} />
+      <Icon name="check-circle" color={chosen ? amber.text : CLEAR} size={24} />
     </Box>
   );
 });
