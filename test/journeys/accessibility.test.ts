@@ -19,33 +19,6 @@ async function violationsOn(page) {
   );
 }
 
-const WALKS = {
-  'filled screen or dialog': tour,
-  'empty, overfull or failing screen': (page, look) => awkwardStates(world, page, look),
-};
-const [FILLED, AWKWARD] = Object.keys(WALKS);
-
-test.each([
-  [FILLED, 'light', PHONE],
-  [FILLED, 'dark', LAPTOP],
-  [AWKWARD, 'light', LAPTOP],
-  [AWKWARD, 'dark', PHONE],
-])(
-  'axe finds nothing on any %s in the %s theme',
-  async (walk, colorScheme, viewport) => {
-    const page = await openDevice({ colorScheme, viewport, reducedMotion: 'reduce' });
-    const findings = [];
-    await WALKS[walk](page, async (screen) => {
-      const violations = await violationsOn(page);
-      findings.push(
-        ...violations.map(({ id, nodes }) => `${screen}: ${id}: ${nodes[0].html.slice(0, 200)}`),
-      );
-    });
-    expect(findings).toEqual([]);
-  },
-  A_LONG_WALK,
-);
-
 /** The text that runs off the side of the screen, or out of its own box. */
 function clippedText() {
   const inSelector = (element) => element.closest('[aria-label="Cycle"]');
@@ -62,20 +35,38 @@ function clippedText() {
     .map((element) => element.textContent);
 }
 
-test.each([FILLED, AWKWARD])(
-  'every %s can be read and reached with double-size text at 320 px',
-  async (walk) => {
-    const page = await openDevice({ viewport: { width: 320, height: 568 } });
-    const devtools = await page.context().newCDPSession(page);
-    await devtools.send('Page.enable');
-    await devtools.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
-    await page.reload();
-    await expect(page.getByText('Keep me signed in')).toHaveCSS('font-size', '30px');
+async function doubleTextSize(page) {
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Page.enable');
+  await devtools.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await page.reload();
+  await expect(page.getByText('Keep me signed in')).toHaveCSS('font-size', '30px');
+}
 
+const WALKS = {
+  'screen and dialog': tour,
+  'awkward state': (page, look) => awkwardStates(world, page, look),
+};
+const TINY = { width: 320, height: 568 };
+
+test.each([
+  ['screen and dialog', 'light', 'a phone', PHONE],
+  ['screen and dialog', 'dark', 'a laptop', LAPTOP],
+  ['screen and dialog', 'dark', '320 px with double-size text', TINY],
+  ['awkward state', 'light', 'a laptop', LAPTOP],
+  ['awkward state', 'dark', '320 px with double-size text', TINY],
+])(
+  'every %s passes axe and clips nothing: %s, %s',
+  async (walk, colorScheme, _device, viewport) => {
+    const page = await openDevice({ colorScheme, viewport, reducedMotion: 'reduce' });
+    if (viewport === TINY) await doubleTextSize(page);
     const findings = [];
-    await WALKS[walk](page, async (screen) =>
-      findings.push(...(await page.evaluate(clippedText)).map((words) => `${screen}: ${words}`)),
-    );
+    await WALKS[walk](page, async (screen) => {
+      for (const { id, nodes } of await violationsOn(page))
+        findings.push(`${screen}: ${id}: ${nodes[0].html.slice(0, 200)}`);
+      for (const words of await page.evaluate(clippedText))
+        findings.push(`${screen}: clipped: ${words}`);
+    });
     expect(findings).toEqual([]);
   },
   A_LONG_WALK,
